@@ -1,0 +1,75 @@
+import { AppError, failAs } from "@/libs/errors";
+import type { OpenStorage, Storage } from "@/libs/ports";
+import { NO_PIN, SCHEMA_VERSION } from "@/libs/records";
+import type { Changes } from "@/libs/repository";
+import { applyChanges } from "./apply-changes";
+import {
+  createQueue,
+  ormOn,
+  transact,
+  withCopy,
+  type Connection,
+  type SqliteEngine,
+} from "./connection";
+import { migrate, versionOf } from "./migrate";
+import { readCopy } from "./read-copy";
+import { createSqliteRepository } from "./sqlite-repository";
+import { settings } from "./tables";
+
+const PRAGMAS = [
+  // Three of the longest expenses fit on a page, which keeps a full database under the file limit.
+  "page_size = 8192",
+  "cache_size = -16000",
+  "secure_delete = ON",
+  "temp_store = MEMORY",
+];
+
+/** Writes nothing to a database that is unreadable or from a newer version. */
+async function prepare(connection: Connection, seed: Changes): Promise<void> {
+  for (const pragma of PRAGMAS) await connection.query(`PRAGMA ${pragma}`);
+
+  const version = await versionOf(connection);
+  if (version > SCHEMA_VERSION) throw new AppError("data-too-new");
+  if (version < SCHEMA_VERSION) {
+    await transact(connection, async () => {
+      await migrate(connection, version);
+      if (version === 0) await applyChanges(ormOn(connection), seed);
+    });
+  }
+  // Only now, so that a migration can rebuild a table without cascading.
+  await connection.query("PRAGMA foreign_keys = ON");
+}
+
+async function withoutSecrets(copy: Connection): Promise<Uint8Array> {
+  await ormOn(copy).update(settings).set(NO_PIN);
+  await copy.query("VACUUM");
+  return copy.serialize();
+}
+
+async function open(engine: SqliteEngine, seed: Changes): Promise<Storage> {
+  const connection = await engine.open();
+  try {
+    await prepare(connection, seed);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const enqueue = createQueue();
+  return {
+    repository: createSqliteRepository(connection, enqueue),
+    databaseFile: {
+      exportCopy: async () =>
+        withCopy(
+          engine,
+          await enqueue(() => connection.serialize()),
+          withoutSecrets,
+        ),
+      readCopy: (bytes) => readCopy(engine, bytes),
+    },
+  };
+}
+
+export function sqliteStorage(engine: SqliteEngine): OpenStorage {
+  return (seed) => open(engine, seed).catch(failAs("cannot-open"));
+}

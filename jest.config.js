@@ -1,0 +1,44 @@
+const transform = (platform) => ({
+  "\\.[jt]sx?$": [
+    "babel-jest",
+    {
+      presets: ["babel-preset-expo"],
+      caller: { name: "metro", bundler: "metro", platform },
+    },
+  ],
+});
+const alias = { "^@/(.*)$": "<rootDir>/$1" };
+
+/** Packages that ship as ES modules or as untranspiled source. */
+const UNTRANSPILED = [
+  "@?react-native",
+  "@?expo",
+  "uuid",
+  "@shopify/flash-list",
+  "sonner-native",
+  "standard-navigation",
+];
+
+const rules = {
+  displayName: "rules",
+  testMatch: ["<rootDir>/{libs,db}/**/*.test.ts", "<rootDir>/test/*.test.ts"],
+  transform: transform("ios"),
+  moduleNameMapper: alias,
+  setupFiles: ["<rootDir>/test/setup/seeded-properties.ts"],
+};
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{device,test/screens}/**/*.test.{ts,tsx}"],
+  transform: transform(platform),
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+  moduleNameMapper: alias,
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/native-libraries.ts"],
+});
+
+module.exports = {
+  projects: [rules, phone("ios"), phone("android")],
+  testTimeout: 60_000,
+};

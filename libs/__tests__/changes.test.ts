@@ -1,0 +1,38 @@
+import { aFirstLaunch, anExpense, nextId, NOW, uuid } from "@/test/builders";
+import { categoryNamed, deletionOf, undoingOf } from "../changes";
+
+const { categories } = aFirstLaunch().put;
+
+it("selects a category that has the typed name, in any case", () => {
+  expect(categoryNamed("VENUE", categories, nextId, NOW)).toBe(categories[0]);
+});
+
+it("gives a new category the least used colour", () => {
+  const music = categoryNamed("Music", categories, nextId, NOW);
+  expect(music).toMatchObject({ name: "Music", colour: "#2F7DE1" });
+  expect(
+    categoryNamed("Rings", [...categories, music], nextId, NOW).colour,
+  ).toBe("#12A594");
+});
+
+it("marks a deletion with no name or amount, later than the last edit", () => {
+  const expense = anExpense({ updatedAt: "2030-01-01T00:00:00.000Z" });
+  expect(deletionOf(expense, NOW).put.deletions).toEqual([
+    {
+      id: expense.id,
+      eventId: expense.eventId,
+      deletedAt: "2030-01-01T00:00:00.001Z",
+    },
+  ]);
+});
+
+it("undoes a deletion with the same record, less a category that has gone", () => {
+  const expense = anExpense({ categoryId: categories[0].id });
+  expect(undoingOf(expense, categories)).toEqual({
+    remove: { deletions: [expense.id] },
+    put: { expenses: [expense] },
+  });
+  expect(
+    undoingOf({ ...expense, categoryId: uuid(404) }, categories).put.expenses,
+  ).toEqual([{ ...expense, categoryId: null }]);
+});

@@ -1,0 +1,94 @@
+import { aCategory, uuid } from "@/test/builders";
+import {
+  categoryFormRules,
+  currencyFormRules,
+  eventFormRules,
+  expenseFormRules,
+  filterFormRules,
+} from "../form-rules";
+import { createMoney } from "../money";
+import { NO_FILTER } from "../view/filter";
+
+const money = createMoney({ tag: "en-US" }, "$");
+const FORMS = {
+  expense: [
+    expenseFormRules(money),
+    {
+      id: uuid(1),
+      name: "Cake",
+      amountMinor: "30",
+      categoryId: null,
+      newCategory: null,
+      date: "2027-01-08",
+      note: "",
+    },
+  ],
+  event: [
+    eventFormRules(money),
+    { name: "Picnic", type: "other", budgetMinor: "5", date: null, note: "" },
+  ],
+  category: [
+    categoryFormRules([
+      aCategory({ name: "Décor" }),
+      aCategory({ name: "Straße" }),
+    ]),
+    { name: "Music", colour: "#12A594" },
+  ],
+  currency: [currencyFormRules, {}],
+  filter: [
+    filterFormRules(money),
+    { ...NO_FILTER, minMinor: "", maxMinor: "" },
+  ],
+};
+const submit = (form, typed) =>
+  FORMS[form][0].safeParse({ ...FORMS[form][1], ...typed });
+
+it.each([
+  [
+    "expense",
+    { name: " Cake ", note: " \n", newCategory: " " },
+    { name: "Cake", amountMinor: 30_00, note: null, newCategory: null },
+  ],
+  ["expense", { name: "🎂".repeat(60) }, { name: "🎂".repeat(60) }],
+  ["event", { budgetMinor: "" }, { budgetMinor: 0 }],
+  ["category", { name: "Decor" }, { name: "Decor" }],
+  ["currency", { currencySymbol: " kr. " }, { currencySymbol: "kr." }],
+  [
+    "filter",
+    { minMinor: "5", maxMinor: "5" },
+    { minMinor: 5_00, maxMinor: 5_00 },
+  ],
+])("the %s form takes %j", (form, typed, stored) => {
+  expect(submit(form, typed).data).toMatchObject(stored);
+});
+
+it.each([
+  ["expense", { name: "  " }, "Enter a name"],
+  ["expense", { name: "x".repeat(61) }, "Use 60 characters or fewer"],
+  ["expense", { name: "a\0b" }, "cannot be saved"],
+  ["expense", { note: "half \ud83c" }, "cannot be saved"],
+  ["expense", { note: "x".repeat(501) }, "Use 500 characters or fewer"],
+  ["expense", { amountMinor: "" }, "Enter an amount"],
+  ["expense", { amountMinor: "0" }, "above zero"],
+  ["expense", { amountMinor: "-5" }, "above zero"],
+  ["expense", { amountMinor: "1.234" }, "2 decimals"],
+  ["expense", { amountMinor: "100000000" }, "The maximum is 99,999,999.99"],
+  ["expense", { amountMinor: "5k" }, "not an amount"],
+  [
+    "expense",
+    { newCategory: "UNCATEGORISED" },
+    "kept for expenses with no category",
+  ],
+  ["event", { budgetMinor: "-1" }, "cannot be negative"],
+  ["category", { name: "DE\u0301COR" }, "already exists"],
+  ["category", { name: "strasse" }, "already exists"],
+  ["currency", { currencySymbol: "EURO" }, "Use 3 characters or fewer"],
+  ["currency", { currencySymbol: "1" }, "part of an amount"],
+  ["filter", { to: "2027-01-01", from: "2027-01-02" }, "before the start"],
+  ["filter", { maxMinor: "4", minMinor: "5" }, "below the minimum"],
+])("the %s form refuses %j", (form, typed, message) => {
+  expect(submit(form, typed).error.issues[0]).toMatchObject({
+    path: [Object.keys(typed)[0]],
+    message: expect.stringContaining(message),
+  });
+});

@@ -1,0 +1,85 @@
+import * as fc from "fast-check";
+import { anyAmount, anyExpenses, CATEGORIES } from "@/test/arbitraries";
+import { anExpense } from "@/test/builders";
+import { slicesOf } from "../breakdown";
+import { labelsFrom } from "../categories";
+import { arcPath, arcsOf } from "../donut";
+import { createMoney } from "../money";
+import { balanceOf, headlineInFull, sumOf } from "../totals";
+
+const money = createMoney({ tag: "en-US" }, "$");
+const labelOf = labelsFrom(CATEGORIES);
+const slicesFor = (...amounts) =>
+  slicesOf(
+    amounts.map((amountMinor, index) =>
+      anExpense({ amountMinor, categoryId: CATEGORIES[index - 1]?.id ?? null }),
+    ),
+    labelOf,
+  );
+
+describe("an event's balance", () => {
+  it.each([
+    [1000_00, 350_50, "$649.50 remaining", 35, 0.3505],
+    [40_00, 23_00, "$17.00 remaining", 58, 0.575],
+    [100_00, 100_00, "$0.00 remaining", 100, 1],
+    [100_00, 120_00, "Over by $20.00", 120, 1],
+    [0, 64_20, "No budget set", null, 0],
+  ])(
+    "with a budget of %d and %d spent reads %s",
+    (budgetMinor, spentMinor, words, percentUsed, fill) => {
+      const balance = balanceOf({ budgetMinor, spentMinor });
+      expect(headlineInFull(balance, money)).toBe(words);
+      expect(balance).toMatchObject({ percentUsed, fill });
+    },
+  );
+
+  it("adds up to the budget exactly", () => {
+    fc.assert(
+      fc.property(anyAmount, anyExpenses, (budgetMinor, expenses) => {
+        const { remainingMinor } = balanceOf({
+          budgetMinor,
+          spentMinor: sumOf(expenses),
+        });
+        const exact = expenses.reduce(
+          (left, { amountMinor }) => left - BigInt(amountMinor),
+          BigInt(budgetMinor),
+        );
+        expect(String(remainingMinor)).toBe(String(exact));
+      }),
+    );
+  });
+});
+
+describe("the breakdown", () => {
+  it("lists the largest first, with shares to one decimal", () => {
+    const rows = slicesFor(10_00, 20_00, 30_00).map(
+      ({ category, share }) => `${category.name} ${money.formatShare(share)}`,
+    );
+    expect(rows).toEqual(["Décor 50%", "Venue 33.3%", "Uncategorised 16.7%"]);
+  });
+
+  it("has slices that sum to the total spent", () => {
+    fc.assert(
+      fc.property(anyExpenses, (expenses) => {
+        const slices = slicesOf(expenses, labelOf);
+        expect(sumOf(slices)).toBe(sumOf(expenses));
+        expect(slices).toHaveLength(
+          new Set(expenses.map(({ categoryId }) => categoryId)).size,
+        );
+      }),
+    );
+  });
+
+  it("draws one slice as a full ring", () => {
+    expect(arcsOf(slicesFor(5_00))).toMatchObject([
+      { path: arcPath(0, 1), colour: "#8E8E93" },
+    ]);
+  });
+
+  it("draws a slice of 0.1% wide enough to see, and clockwise", () => {
+    const numbers = arcsOf(slicesFor(999_00, 1_00))[1]
+      .path.match(/[\d.]+/g)
+      .map(Number);
+    expect(numbers.at(-2) - numbers[0]).toBeGreaterThan(2);
+  });
+});

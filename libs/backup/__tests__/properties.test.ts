@@ -1,0 +1,243 @@
+import * as fc from "fast-check";
+import { anyRecords } from "@/test/arbitraries";
+import {
+  aBackup,
+  aCategory,
+  aMarker,
+  anEvent,
+  anExpense,
+  aPickedFile,
+  EVENT_ID,
+  NOW,
+  someRecords,
+  uuid,
+} from "@/test/builders";
+import { fakeClock } from "@/test/fakes";
+import { installWith } from "@/test/sqlite";
+import { deletionOf, stampsFor } from "../../changes";
+import { byId } from "../../collections";
+import { AppError } from "../../errors";
+import { planMerge, planReplace } from "../plan";
+import { readBackup } from "../read";
+import { backupToJson, recordsOfEvent } from "../write";
+
+const EXPORTS = {
+  json: async ({ repository }) =>
+    backupToJson(aBackup(await repository.records())),
+  db: ({ databaseFile }) => databaseFile.exportCopy(),
+};
+const shareEvent = async ({ repository }) =>
+  backupToJson(
+    aBackup({
+      ...recordsOfEvent(await repository.records(), EVENT_ID),
+      scope: "event",
+    }),
+  );
+
+async function importInto({ repository, databaseFile }, content, plan) {
+  const { backup } = await readBackup(aPickedFile(content), databaseFile);
+  await repository.write(plan(await repository.records(), backup).changes);
+  return repository.records();
+}
+const merging =
+  (now, keepAll = false) =>
+  (device, backup) => {
+    const keep = new Set(
+      keepAll
+        ? [...device.expenses, ...backup.expenses].map(({ id }) => id)
+        : [],
+    );
+    return planMerge(device, backup, { keep, symbol: null }, now);
+  };
+
+describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
+  it("restores identical records", async () => {
+    const target = await installWith();
+    await fc.assert(
+      fc.asyncProperty(anyRecords, async (records) => {
+        expect(
+          await importInto(
+            target,
+            await exportFrom(await installWith(records)),
+            planReplace,
+          ),
+        ).toEqual(records);
+      }),
+    );
+  });
+
+  it("that is damaged is either refused, or imports as data that can be backed up again", async () => {
+    const records = someRecords({
+      categories: [aCategory()],
+      expenses: [anExpense(), anExpense({ note: "Торт" })],
+      deletions: [aMarker()],
+    });
+    const whole = Buffer.from(await exportFrom(await installWith(records)));
+    const inUse = [...whole.keys()].filter((index) => whole[index] !== 0);
+    const damage = fc.array(fc.tuple(fc.constantFrom(...inUse), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 3,
+    });
+
+    await fc.assert(
+      fc.asyncProperty(damage, async (hits) => {
+        const bytes = Uint8Array.from(whole);
+        for (const [index, value] of hits) bytes[index] = value;
+        const target = await installWith(records);
+        const outcome = await importInto(target, bytes, planReplace).catch(
+          (error) => error,
+        );
+
+        if (outcome instanceof AppError) {
+          expect(outcome.problem).not.toBe("write-failed");
+          expect(await target.repository.records()).toEqual(records);
+        } else {
+          expect(
+            await importInto(target, await EXPORTS.json(target), planReplace),
+          ).toEqual(outcome);
+        }
+      }),
+    );
+  });
+});
+
+it("merges twice as it merges once", async () => {
+  const sameIds = (records) => ({
+    ...records,
+    expenses: records.expenses.map((expense, index) => ({
+      ...expense,
+      id: uuid(index + 9 + records.deletions.length),
+    })),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      anyRecords.map(sameIds),
+      anyRecords.map(sameIds),
+      async (mine, theirs) => {
+        const device = await installWith(mine);
+        const once = await importInto(device, aBackup(theirs), merging(NOW));
+        expect(await importInto(device, aBackup(theirs), merging(NOW))).toEqual(
+          once,
+        );
+      },
+    ),
+  );
+});
+
+it("shares one event, and nothing of any other", async () => {
+  const [music, secret] = [aCategory(), aCategory({ name: "Secret" })];
+  const other = { eventId: uuid(2) };
+  const shared = someRecords({
+    categories: [music],
+    expenses: [anExpense({ categoryId: music.id })],
+    deletions: [aMarker()],
+  });
+  const device = await installWith(shared);
+  await device.repository.write({
+    put: {
+      categories: [secret],
+      events: [anEvent({ id: other.eventId })],
+      expenses: [anExpense({ ...other, categoryId: secret.id })],
+      deletions: [aMarker(other)],
+    },
+  });
+  expect(JSON.parse(await shareEvent(device))).toEqual(
+    aBackup({ ...shared, scope: "event" }),
+  );
+});
+
+describe("two phones with clocks that disagree", () => {
+  const STEPS = {
+    add: ({ now, value, categoryId }) => ({
+      put: {
+        expenses: [
+          anExpense({
+            amountMinor: value,
+            categoryId,
+            ...stampsFor(undefined, now),
+          }),
+        ],
+      },
+    }),
+    edit: ({ now, value, expense }) =>
+      expense && {
+        put: {
+          expenses: [
+            { ...expense, amountMinor: value, ...stampsFor(expense, now) },
+          ],
+        },
+      },
+    delete: ({ now, expense }) => expense && deletionOf(expense, now),
+    rebudget: ({ now, value, event }) => ({
+      put: {
+        events: [{ ...event, budgetMinor: value, ...stampsFor(event, now) }],
+      },
+    }),
+    dropCategory: ({ categoryId }) =>
+      categoryId && { remove: { categories: [categoryId] } },
+  };
+  const anyHistory = fc.array(
+    fc.record({
+      side: fc.nat(1),
+      step: fc.constantFrom(...Object.keys(STEPS), "receive", "receiveAndKeep"),
+      value: fc.integer({ min: 1, max: 99 }),
+      wait: fc.constantFrom(0, 1, 5000, -9000),
+    }),
+    { maxLength: 40, size: "max" },
+  );
+  const shown = ({ events, expenses, deletions }) => [
+    events,
+    byId(expenses.map(({ categoryId, ...rest }) => rest)),
+    byId(deletions),
+  ];
+
+  it("show the same expenses once they have swapped files", async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        anyHistory,
+        fc.constantFrom(0, 1, -3_600_000, 86_400_000 * 400),
+        async (history, skew) => {
+          const phones = [await installWith(), await installWith()];
+          const clocks = [
+            fakeClock(),
+            fakeClock(new Date(NOW.getTime() + skew)),
+          ];
+          const start = someRecords({ expenses: [anExpense(), anExpense()] });
+          for (const { repository } of phones)
+            await repository.write({ put: start });
+
+          for (const { side, step, value, wait } of history) {
+            clocks[side].advance(wait);
+            const now = clocks[side].now();
+            if (step in STEPS) {
+              const { events, expenses, categories } =
+                await phones[side].repository.records();
+              const picked = {
+                event: events[0],
+                expense: expenses[value % expenses.length],
+                categoryId: categories[value % 7]?.id ?? null,
+              };
+              await phones[side].repository.write(
+                STEPS[step]({ now, value, ...picked }) ?? {},
+              );
+            } else {
+              await importInto(
+                phones[side],
+                await shareEvent(phones[1 - side]),
+                merging(now, step === "receiveAndKeep"),
+              );
+            }
+          }
+
+          const files = await Promise.all(phones.map(shareEvent));
+          const [a, b] = await Promise.all(
+            phones.map((phone, side) =>
+              importInto(phone, files[1 - side], merging(clocks[side].now())),
+            ),
+          );
+          expect(shown(a)).toEqual(shown(b));
+        },
+      ),
+    );
+  });
+});

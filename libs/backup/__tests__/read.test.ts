@@ -1,0 +1,167 @@
+import {
+  aBackup,
+  aCategory,
+  aMarker,
+  anEvent,
+  anExpense,
+  aPickedFile,
+  uuid,
+} from "@/test/builders";
+import { explain } from "../../errors";
+import { readBackup } from "../read";
+
+const food = aCategory({ name: "Food & Drink" });
+const cake = anExpense({
+  id: "00000000-0000-4000-8000-00000000cafe",
+  categoryId: food.id,
+});
+const clean = aBackup({ categories: [food], expenses: [cake] });
+const withCake = (fields) => ({ ...clean, expenses: [{ ...cake, ...fields }] });
+
+const read = async (content) =>
+  (await readBackup(aPickedFile(content, "notes.txt"))).backup;
+const refusalOf = (content) => read(content).then(() => "accepted", explain);
+
+it.each([
+  [
+    "a byte-order mark and CRLF",
+    `\ufeff${JSON.stringify(clean, null, "\t").replaceAll("\n", "\r\n")}\r\n`,
+  ],
+  ["unknown keys", { ...withCake({ paid: true }), pinHash: "ab" }],
+  [
+    "absent nullable keys",
+    JSON.stringify(clean, (_, value) => value ?? undefined),
+  ],
+  ["no list of deletions", { ...clean, deletions: undefined }],
+  ["an id in capitals", withCake({ id: cake.id.toUpperCase() })],
+  [
+    "another spelling of the same instants",
+    withCake({
+      createdAt: "2027-01-02T10:00:00Z",
+      updatedAt: "2027-01-02T19:00:00+09:00",
+    }),
+  ],
+  ["spaces around text", withCake({ name: " Cake ", note: " " })],
+])("reads a file with %s as it reads a clean one", async (_, content) => {
+  expect(await read(content)).toEqual({
+    ...clean,
+    format: undefined,
+    schemaVersion: undefined,
+    scope: "all",
+  });
+});
+
+it("leaves an expense with an unknown category uncategorised", async () => {
+  expect((await read(withCake({ categoryId: uuid(404) }))).expenses).toEqual([
+    { ...cake, categoryId: null },
+  ]);
+});
+
+it.each([
+  "",
+  "milk\neggs",
+  '["milk", "eggs"]',
+  "null",
+  JSON.stringify(clean).slice(0, 300),
+  JSON.stringify({ ...clean, format: "other" }),
+  Buffer.from(JSON.stringify(withCake({ name: "Café" })), "latin1"),
+])("says that it is not a backup (%#)", async (content) => {
+  expect((await refusalOf(content)).title).toBe(
+    "File is not a backup from this app",
+  );
+});
+
+it("checks the version before the records", async () => {
+  expect(
+    (
+      await refusalOf({
+        format: clean.format,
+        schemaVersion: 2,
+        expenses: "new shape",
+      })
+    ).title,
+  ).toBe("Backup is from a newer version");
+});
+
+it.each([
+  [
+    "Expense 1 (“Cake”), eventId: Its event is not in the file.",
+    withCake({ eventId: uuid(404) }),
+  ],
+  [
+    "Expense 1 (“Cake”), date: Must be a real date, written YYYY-MM-DD.",
+    withCake({ date: "2027-02-30" }),
+  ],
+  [
+    "Expense 1 (“Cake”), amountMinor: Must be a whole number of cents.",
+    withCake({ amountMinor: 30.5 }),
+  ],
+  [
+    "Expense 1 (“Cake”), amountMinor: Must be above zero.",
+    withCake({ amountMinor: 0 }),
+  ],
+  [
+    "Expense 1 (“Cake”), updatedAt: Must be an ISO date and time with a time zone.",
+    withCake({ updatedAt: "soon" }),
+  ],
+  [
+    "Expense 1 (“Cake”), updatedAt: Must be within the years 0000 to 9999.",
+    withCake({ updatedAt: "9999-12-31T23:00:00-05:00" }),
+  ],
+  ["Expense 1, name: Must be text.", withCake({ name: undefined })],
+  [
+    "Expense 2 (“Band”), id: Is repeated in the file.",
+    { ...clean, expenses: [cake, { ...cake, name: "Band" }] },
+  ],
+  ["Expense 2, which has no fields.", { ...clean, expenses: [cake, null] }],
+  [
+    "Expense 1 (“Cake”), id: Is also listed as deleted.",
+    { ...clean, deletions: [aMarker({ id: cake.id })] },
+  ],
+  [
+    "Deletion 1, eventId: Its event is not in the file.",
+    { ...clean, deletions: [aMarker({ eventId: uuid(404) })] },
+  ],
+  [
+    "Event 1 (“Garden wedding”), budgetMinor: Cannot be negative.",
+    { ...clean, events: [anEvent({ budgetMinor: -1 })] },
+  ],
+  [
+    "Category 2 (“FOOD & DRINK”), name: Is repeated in the file.",
+    { ...clean, categories: [food, aCategory({ name: "FOOD & DRINK" })] },
+  ],
+  [
+    "Category 1 (“Music”), colour: Must be a hex colour.",
+    { ...clean, categories: [aCategory({ colour: "url(x)" })] },
+  ],
+  ["events: Must be a list.", { ...clean, events: undefined }],
+])("refuses the file with: %s", async (detail, content) => {
+  expect(await refusalOf(content)).toMatchObject({ detail });
+});
+
+it("refuses too many expenses before it looks at any", async () => {
+  expect(
+    (await refusalOf({ ...clean, expenses: Array(50_001).fill(0) })).title,
+  ).toContain("50,000 expenses");
+});
+
+it("refuses a file over the limit without reading it, and lets go of it", async () => {
+  const file = {
+    name: "film.mp4",
+    size: 150_000_001,
+    read: jest.fn(),
+    release: jest.fn(),
+  };
+  await expect(readBackup(file)).rejects.toThrow("150 MB");
+  expect(file.read).not.toHaveBeenCalled();
+  expect(file.release).toHaveBeenCalled();
+});
+
+it("says so when the file cannot be read", async () => {
+  await expect(
+    readBackup({
+      ...aPickedFile(clean),
+      read: () => Promise.reject(new Error("EIO")),
+    }),
+  ).rejects.toThrow("File could not be read");
+});

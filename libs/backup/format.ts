@@ -1,0 +1,34 @@
+import { AppError } from "../errors";
+import type { Instant } from "../instants";
+import { MAX_FILE_BYTES } from "../limits";
+import { SCHEMA_VERSION, type Records } from "../records";
+
+export const FORMAT_TAG = "event-budget-backup";
+
+/** What a backup holds, in either file format. */
+export type Backup = Records & {
+  exportedAt: Instant | null;
+  currencySymbol: string | null;
+  /** "event" marks one shared event, which can only be merged. */
+  scope: "all" | "event";
+};
+
+export type BackupFile = { name: string; kind: "json" | "db"; backup: Backup };
+
+export function holdFileLimit(size: number): void {
+  if (size > MAX_FILE_BYTES) throw new AppError("file-too-large");
+}
+
+export function checkBackupVersion(version: unknown): void {
+  if (
+    typeof version !== "number" ||
+    !Number.isInteger(version) ||
+    version < 1
+  ) {
+    throw new AppError("not-a-backup", {
+      detail:
+        "Its schemaVersion is missing or is not a whole number above zero.",
+    });
+  }
+  if (version > SCHEMA_VERSION) throw new AppError("backup-too-new");
+}

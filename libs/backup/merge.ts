@@ -1,0 +1,153 @@
+import { byId } from "../collections";
+import { stampAfter } from "../instants";
+import type {
+  BudgetEvent,
+  Category,
+  Expense,
+  Marker,
+  Records,
+} from "../records";
+import { foldCase } from "../text";
+
+/** An expense that one side has and the other deleted later. */
+export type Disputed = {
+  expense: Expense;
+  /** The side that deleted it. */
+  deletedBy: "file" | "device";
+};
+
+export type Merge = {
+  put: Records;
+  remove: { expenses: string[]; deletions: string[] };
+  disputed: Disputed[];
+};
+
+type Dated = BudgetEvent | Expense;
+
+/** Leaves out the category, whose id differs from one device to the next. */
+function contentOf(record: Dated): string {
+  const own =
+    "eventId" in record
+      ? [record.amountMinor, record.eventId]
+      : [record.budgetMinor, record.type];
+  return JSON.stringify([
+    record.name,
+    ...own,
+    record.date,
+    record.note,
+    record.createdAt,
+  ]);
+}
+
+/** A tie is settled by content, so that both devices pick the same record. */
+function beats(theirs: Dated, mine: Dated | undefined): boolean {
+  if (!mine) return true;
+  return theirs.updatedAt === mine.updatedAt
+    ? contentOf(theirs) > contentOf(mine)
+    : theirs.updatedAt > mine.updatedAt;
+}
+
+/** A record wins a tie with a marker. */
+function deletes(marker: Marker, expense: Expense): boolean {
+  return (
+    marker.eventId === expense.eventId && marker.deletedAt > expense.updatedAt
+  );
+}
+
+/** The version to write of an expense that both sides have, or null to leave it. */
+function reconcile(theirs: Expense, mine: Expense): Expense | null {
+  const [winner, loser] = beats(theirs, mine) ? [theirs, mine] : [mine, theirs];
+  if (
+    winner.updatedAt === loser.updatedAt &&
+    winner.categoryId === null &&
+    loser.categoryId !== null
+  ) {
+    return { ...winner, categoryId: loser.categoryId };
+  }
+  return winner === mine ? null : winner;
+}
+
+/** Matches the file's categories by id, then by name, and points its expenses at the matches. */
+function adoptCategories(
+  mine: Category[],
+  file: Records,
+): Pick<Records, "categories" | "expenses"> {
+  const ids = byId(mine);
+  const names = new Map(
+    mine.map((category) => [foldCase(category.name), category]),
+  );
+  const matches = new Map<string | null, Category | undefined>(
+    file.categories.map(({ id, name }) => [
+      id,
+      ids.get(id) ?? names.get(foldCase(name)),
+    ]),
+  );
+  return {
+    categories: file.categories.filter(({ id }) => !matches.get(id)),
+    expenses: file.expenses.map((expense) => ({
+      ...expense,
+      categoryId: matches.get(expense.categoryId)?.id ?? expense.categoryId,
+    })),
+  };
+}
+
+/**
+ * What to write so that the device holds the newer of each change. `keep` names
+ * disputed expenses that are to outlive their deletion.
+ */
+export function mergeRecords(
+  device: Records,
+  file: Records,
+  keep: ReadonlySet<string>,
+  now: Date,
+): Merge {
+  const myEvents = byId(device.events);
+  const myExpenses = byId(device.expenses);
+  const myMarkers = byId(device.deletions);
+  const { categories, expenses } = adoptCategories(device.categories, file);
+  const events = file.events.filter((event) =>
+    beats(event, myEvents.get(event.id)),
+  );
+
+  const put: Records = { categories, events, expenses: [], deletions: [] };
+  const removed: string[] = [];
+  const disputed: Disputed[] = [];
+
+  /** Returns whether the expense is kept. It then counts as edited after its deletion. */
+  function dispute(
+    expense: Expense,
+    marker: Marker,
+    deletedBy: Disputed["deletedBy"],
+  ): boolean {
+    disputed.push({ expense, deletedBy });
+    if (!keep.has(expense.id)) return false;
+    put.expenses.push({
+      ...expense,
+      updatedAt: stampAfter(marker.deletedAt, now),
+    });
+    return true;
+  }
+
+  for (const theirs of expenses) {
+    const mine = myExpenses.get(theirs.id);
+    const marker = myMarkers.get(theirs.id);
+    const newer = mine ? reconcile(theirs, mine) : theirs;
+    if (marker && deletes(marker, theirs)) dispute(theirs, marker, "device");
+    else if (newer) put.expenses.push(newer);
+  }
+
+  for (const marker of file.deletions) {
+    const mine = myExpenses.get(marker.id);
+    if (mine) {
+      if (!deletes(marker, mine) || dispute(mine, marker, "file")) continue;
+      removed.push(mine.id);
+    }
+    if (marker.deletedAt > (myMarkers.get(marker.id)?.deletedAt ?? ""))
+      put.deletions.push(marker);
+  }
+
+  const revived = put.expenses
+    .map(({ id }) => id)
+    .filter((id) => myMarkers.has(id));
+  return { put, remove: { expenses: removed, deletions: revived }, disputed };
+}

@@ -1,0 +1,53 @@
+import { byId } from "./collections";
+import { UNCATEGORISED, type Category } from "./records";
+import { foldCase } from "./text";
+
+export const SWATCHES = {
+  Indigo: "#5B5BD6",
+  Blue: "#2F7DE1",
+  Cyan: "#0E9AB5",
+  Teal: "#12A594",
+  Green: "#2E9E5B",
+  Olive: "#7C9A1E",
+  Gold: "#B98900",
+  Orange: "#E8710A",
+  Red: "#E5534B",
+  Pink: "#D6409F",
+  Purple: "#9A4FD1",
+  Brown: "#A18072",
+} as const;
+
+export const STARTER_CATEGORIES = [
+  { name: "Venue", colour: SWATCHES.Indigo },
+  { name: "Food & Drink", colour: SWATCHES.Orange },
+  { name: "Transport", colour: SWATCHES.Cyan },
+  { name: "Decor", colour: SWATCHES.Pink },
+  { name: "Gifts", colour: SWATCHES.Green },
+  { name: "Other", colour: SWATCHES.Brown },
+];
+
+/** A category, or the lack of one, as a screen shows it. */
+export type CategoryLabel = { id: string | null; name: string; colour: string };
+export type LabelOf = (categoryId: string | null) => CategoryLabel;
+
+export function labelsFrom(categories: readonly Category[]): LabelOf {
+  const known = byId(categories);
+  return (categoryId) => known.get(categoryId ?? "") ?? UNCATEGORISED;
+}
+
+export function findByName(
+  categories: readonly Category[],
+  name: string,
+): Category | undefined {
+  const folded = foldCase(name);
+  return categories.find((category) => foldCase(category.name) === folded);
+}
+
+export function leastUsedColour(categories: readonly Category[]): string {
+  const uses = (colour: string): number =>
+    categories.filter((category) => category.colour.toUpperCase() === colour)
+      .length;
+  return Object.values(SWATCHES).reduce((least, colour) =>
+    uses(colour) < uses(least) ? colour : least,
+  );
+}

@@ -1,0 +1,16 @@
+export function byId<T extends { id: string }>(
+  records: readonly T[],
+): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Orders numbers, and strings that sort as written: days, instants and ids. */
+export function ascending<T extends string | number>(a: T, b: T): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+export function chunks<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

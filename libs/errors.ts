@@ -1,0 +1,76 @@
+import { MAX_EXPENSES, MAX_FILE_MEGABYTES } from "./limits";
+import { counted } from "./text";
+
+export type Explanation = { title: string; detail?: string };
+
+const WORDING = {
+  "cannot-open": {
+    title: "Bunting could not open its data",
+    detail:
+      "Nothing was changed. Free some storage or restart the device, then try again.",
+  },
+  "data-too-new": {
+    title: "Your data is from a newer version",
+    detail: "Nothing was changed. Update Bunting to open it.",
+  },
+  "write-failed": { title: "Could not save — device storage may be full" },
+  "too-many-expenses": {
+    title: `Bunting holds up to ${counted(MAX_EXPENSES, "expense")}`,
+    detail: "This would go past that limit, so nothing was changed.",
+  },
+  "file-too-large": {
+    title: `File is larger than the ${MAX_FILE_MEGABYTES} MB limit`,
+  },
+  "file-unreadable": {
+    title: "File could not be read",
+    detail: "Save a copy on this device, then pick that copy.",
+  },
+  "not-a-backup": {
+    title: "File is not a backup from this app",
+    detail: "Pick a whole .json or .db file that Bunting exported.",
+  },
+  "backup-too-new": {
+    title: "Backup is from a newer version",
+    detail: "Update Bunting, then import it again.",
+  },
+  "backup-damaged": { title: "Backup is damaged" },
+  "bad-record": { title: "Backup has a record that is not valid" },
+  "share-failed": {
+    title: "Could not share the file",
+    detail: "Device storage may be full. Free some space and try again.",
+  },
+  unexpected: { title: "Something went wrong", detail: "Please try again." },
+} satisfies Record<string, Explanation>;
+
+export type Problem = keyof typeof WORDING;
+
+export class AppError extends Error {
+  readonly problem: Problem;
+  readonly explanation: Explanation;
+
+  constructor(
+    problem: Problem,
+    { detail, cause }: { detail?: string; cause?: unknown } = {},
+  ) {
+    super(WORDING[problem].title, { cause });
+    this.problem = problem;
+    this.explanation = { ...WORDING[problem], ...(detail && { detail }) };
+  }
+}
+
+/** A `catch` handler that names an unknown failure, and lets a named one through. */
+export function failAs(
+  problem: Problem,
+  detail?: string,
+): (cause: unknown) => never {
+  return (cause) => {
+    throw cause instanceof AppError
+      ? cause
+      : new AppError(problem, { detail, cause });
+  };
+}
+
+/** What to tell a person about an error. A raw error never reaches a screen. */
+export function explain(error: unknown): Explanation {
+  return error instanceof AppError ? error.explanation : WORDING.unexpected;
+}

@@ -1,0 +1,12 @@
+export const MAX_AMOUNT_MINOR = 99_999_999_99;
+export const MAX_EXPENSES = 50_000;
+export const MAX_FILE_MEGABYTES = 150;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
+
+/** In characters. */
+export const MAX_LENGTH = {
+  name: 60,
+  note: 500,
+  categoryName: 30,
+  currencySymbol: 3,
+} as const;

@@ -1,0 +1,69 @@
+import type * as z from "zod";
+import type { KeyValueStore } from "../ports";
+import type { Changes } from "../repository";
+import { filterRules, NO_FILTER } from "./filter";
+import { sortRules } from "./sort";
+
+const viewPrefsRules = sortRules.extend({ filter: filterRules });
+
+export type ViewPrefs = z.output<typeof viewPrefsRules>;
+
+export const DEFAULT_VIEW: ViewPrefs = {
+  sortField: "date",
+  sortDir: "desc",
+  filter: NO_FILTER,
+};
+
+const KEY_PREFIX = "viewprefs:";
+
+/** A value that is absent, unreadable or malformed gives the defaults. */
+export async function readViewPrefs(
+  store: KeyValueStore,
+  eventId: string,
+): Promise<ViewPrefs> {
+  try {
+    const stored = await store.getItem(KEY_PREFIX + eventId);
+    return stored === null
+      ? DEFAULT_VIEW
+      : viewPrefsRules.parse(JSON.parse(stored));
+  } catch {
+    return DEFAULT_VIEW;
+  }
+}
+
+export function writeViewPrefs(
+  store: KeyValueStore,
+  eventId: string,
+  prefs: ViewPrefs,
+): Promise<void> {
+  return store.setItem(KEY_PREFIX + eventId, JSON.stringify(prefs));
+}
+
+export function outdatesViewPrefs({ clear, remove }: Changes): boolean {
+  return Boolean(clear || remove?.events || remove?.categories);
+}
+
+/** Takes the events and categories that a write removed out of the stored preferences. */
+export async function pruneViewPrefs(
+  store: KeyValueStore,
+  { clear, remove }: Changes,
+): Promise<void> {
+  const keys = (await store.getAllKeys()).filter((key) =>
+    key.startsWith(KEY_PREFIX),
+  );
+  for (const key of keys) {
+    const eventId = key.slice(KEY_PREFIX.length);
+    if (clear || remove?.events?.includes(eventId)) {
+      await store.removeItem(key);
+    } else if (remove?.categories) {
+      const { filter, ...sort } = await readViewPrefs(store, eventId);
+      const categoryIds = filter.categoryIds.filter(
+        (id) => !remove.categories?.includes(id),
+      );
+      await writeViewPrefs(store, eventId, {
+        ...sort,
+        filter: { ...filter, categoryIds },
+      });
+    }
+  }
+}
