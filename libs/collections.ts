@@ -14,3 +14,10 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** The list with the item added, or without it if it was there. */
+export function toggled<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}

@@ -1,4 +1,6 @@
-import type { EventType } from "./records";
+import type { DayNames } from "./days";
+import type { BudgetEvent, EventType } from "./records";
+import { dotted } from "./text";
 
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   wedding: "Wedding",
@@ -7,3 +9,11 @@ export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   gathering: "Gathering",
   other: "Other",
 };
+
+/** "Wedding · Jun 12, 2027" */
+export function typeAndDate(
+  { type, date }: BudgetEvent,
+  dayNames: DayNames,
+): string {
+  return dotted(EVENT_TYPE_NAMES[type], date && dayNames.plain(date));
+}

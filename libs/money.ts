@@ -15,11 +15,18 @@ export type Money = {
 
 const MARKS = /\P{Nd}/gu;
 
-export function createMoney(locale: Locale, symbol: string): Money {
-  const numbers = new Intl.NumberFormat(locale.tag, {
+// A formatter is slow to build on a phone.
+const formatters: Record<string, Intl.NumberFormat> = {};
+
+function twoDecimalsIn(tag: string): Intl.NumberFormat {
+  return (formatters[tag] ??= new Intl.NumberFormat(tag, {
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
-  });
+  }));
+}
+
+export function createMoney(locale: Locale, symbol: string): Money {
+  const numbers = twoDecimalsIn(locale.tag);
   const usualMarks = numbers.format(1_000_000).match(MARKS) ?? [];
   const usualDecimalMark = usualMarks.at(-1) ?? ".";
   const decimalMark = locale.decimalMark ?? usualDecimalMark;

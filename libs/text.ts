@@ -57,9 +57,14 @@ export function listed(parts: string[]): string {
     : parts.join("");
 }
 
+type Part = string | null | undefined | false;
+
 /** Joins the parts that are present with a middle dot. */
-export function dotted(
-  ...parts: (string | null | undefined | false)[]
-): string {
+export function dotted(...parts: Part[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+/** The same for a screen reader, which pauses at commas. */
+export function spoken(...parts: Part[]): string {
+  return parts.filter(Boolean).join(", ");
 }

@@ -1,5 +1,7 @@
 import { expensesAfter } from "../changes";
 import { byId } from "../collections";
+import { AppError, type Explanation } from "../errors";
+import { MAX_EXPENSES } from "../limits";
 import type { Records } from "../records";
 import type { Changes } from "../repository";
 import { sumsBy } from "../totals";
@@ -24,11 +26,20 @@ export type ImportPlan = {
   added: Tally;
   updated: Tally;
   removed: Tally;
-  /** How many expenses the app would then hold. */
-  expenseCount: number;
+  /** Why it cannot be applied. */
+  refusal: Explanation | null;
   totals: TotalChange[];
   disputed: Disputed[];
 };
+
+type MergeChoices = {
+  /** The ids of the disputed expenses that are ticked "Keep". */
+  keep: ReadonlySet<string>;
+  /** The symbol chosen, where the two clash. */
+  symbol: string | null;
+};
+
+export type ImportChoices = MergeChoices & { mode: ImportMode };
 
 /** The ways that a file can be imported, the preselected one first. */
 export function modesFor({
@@ -37,6 +48,10 @@ export function modesFor({
 }: BackupFile): [ImportMode, ...ImportMode[]] {
   if (kind === "db") return ["replace"];
   return backup.scope === "event" ? ["merge"] : ["merge", "replace"];
+}
+
+export function firstChoices(file: BackupFile): ImportChoices {
+  return { mode: modesFor(file)[0], keep: new Set(), symbol: null };
 }
 
 /** Whether a merge would mix two currency symbols, so that the person must choose one. */
@@ -76,18 +91,11 @@ export function planReplace(device: Records, backup: Backup): ImportPlan {
     added: tally((kind) => backup[kind].length),
     updated: tally(() => 0),
     removed: tally((kind) => device[kind].length),
-    expenseCount: expenses.length,
+    refusal: null,
     totals: [],
     disputed: [],
   };
 }
-
-export type MergeChoices = {
-  /** The ids of the disputed expenses that are ticked "Keep". */
-  keep: ReadonlySet<string>;
-  /** The symbol chosen, where the two clash. */
-  symbol: string | null;
-};
 
 export function planMerge(
   device: Records,
@@ -130,7 +138,10 @@ export function planMerge(
     added: tally((kind) => put[kind].length - updated[kind]),
     updated,
     removed: { events: 0, expenses: remove.expenses.length, categories: 0 },
-    expenseCount: merged.length,
+    refusal:
+      merged.length > MAX_EXPENSES
+        ? new AppError("too-many-expenses").explanation
+        : null,
     totals,
     disputed,
   };

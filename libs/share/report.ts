@@ -2,7 +2,7 @@ import { slicesOf } from "../breakdown";
 import type { CategoryLabel, LabelOf } from "../categories";
 import type { Day, DayNames } from "../days";
 import { arcsOf, DONUT } from "../donut";
-import { EVENT_TYPE_NAMES } from "../event-types";
+import { typeAndDate } from "../event-types";
 import type { Money } from "../money";
 import type { BudgetEvent, Expense } from "../records";
 import { counted, dotted } from "../text";
@@ -121,10 +121,7 @@ function ledger({ expenses, labelOf, money, dayNames }: Report): Markup {
 /** A self-contained page, ready to print. */
 export function reportToHtml(report: Report): string {
   const { event, expenses, dayNames, today } = report;
-  const about = dotted(
-    EVENT_TYPE_NAMES[event.type],
-    event.date && dayNames.plain(event.date),
-  );
+
   const spending =
     expenses.length > 0
       ? [breakdown(report), ledger(report)]
@@ -141,7 +138,7 @@ export function reportToHtml(report: Report): string {
       <body>
         <p class="kicker">Budget report as of ${dayNames.plain(today)}</p>
         <h1>${event.name}</h1>
-        <p class="muted">${about}</p>
+        <p class="muted">${typeAndDate(event, dayNames)}</p>
         ${noteBlock(event.note)} ${figures(report)} ${spending}
       </body>
     </html>`.markup;

@@ -1,13 +1,10 @@
 import { aCategory, uuid } from "@/test/builders";
-import {
-  categoryFormRules,
-  currencyFormRules,
-  eventFormRules,
-  expenseFormRules,
-  filterFormRules,
-} from "../form-rules";
-import { createMoney } from "../money";
-import { NO_FILTER } from "../view/filter";
+import { createMoney } from "../../money";
+import { NO_FILTER } from "../../view/filter";
+import { eventFormRules } from "../event";
+import { expenseFormRules } from "../expense";
+import { filterFormRules } from "../filter";
+import { categoryFormRules, currencyFormRules } from "../settings";
 
 const money = createMoney({ tag: "en-US" }, "$");
 const FORMS = {

@@ -1,0 +1,78 @@
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query";
+import { useSetAtom } from "jotai";
+import { useCallback } from "react";
+import { toast } from "sonner-native";
+import { expensesAfter } from "@/libs/changes";
+import type { OnProgress } from "@/libs/progress";
+import type { Expense } from "@/libs/records";
+import type { Changes } from "@/libs/repository";
+import { outdatesViewPrefs, pruneViewPrefs } from "@/libs/view/view-prefs";
+import { draftsAtom, type Draft } from "./atoms";
+import { cacheKeys } from "./cache-keys";
+import { haptics } from "./haptics";
+import { useServices } from "./use-services";
+
+function patchExpenseLists(cache: QueryClient, changes: Changes): void {
+  for (const [queryKey, expenses] of cache.getQueriesData<Expense[]>({
+    queryKey: cacheKeys.expenseLists,
+  })) {
+    if (!expenses) continue;
+    const belongs = ({ eventId }: Expense): boolean =>
+      eventId === queryKey.at(-1);
+    cache.setQueryData(
+      queryKey,
+      expensesAfter(expenses, changes).filter(belongs),
+    );
+  }
+}
+
+function draftsAfter(
+  drafts: Draft[],
+  { clear, remove = {} }: Changes,
+): Draft[] {
+  const isOrphan = ({ href }: Draft): boolean =>
+    clear ||
+    Object.values(remove)
+      .flat()
+      .some((id) => href.includes(id));
+  return drafts.some(isOrphan)
+    ? drafts.filter((draft) => !isOrphan(draft))
+    : drafts;
+}
+
+/** The one way that screens write. It resolves once everything in memory shows the change. */
+export function useCommit(): (
+  changes: Changes,
+  onProgress?: OnProgress,
+) => Promise<void> {
+  const { repository, preferences, guard } = useServices();
+  const cache = useQueryClient();
+  const setDrafts = useSetAtom(draftsAtom);
+
+  async function refresh(changes: Changes): Promise<void> {
+    haptics.commit();
+    guard.adopt(changes.settings ?? {});
+    setDrafts((drafts) => draftsAfter(drafts, changes));
+    // A pending Undo would have no event to put its expense back in.
+    if (changes.clear || changes.remove?.events) toast.dismiss();
+
+    if (outdatesViewPrefs(changes)) {
+      // The write itself has succeeded, and must not be reported as failed.
+      await pruneViewPrefs(preferences, changes).catch(() => {});
+      await cache.refetchQueries({ queryKey: cacheKeys.allViewPrefs });
+    }
+    await cache.refetchQueries({ queryKey: cacheKeys.overview });
+    patchExpenseLists(cache, changes);
+  }
+
+  const { mutateAsync } = useMutation({
+    mutationFn: (write: Parameters<typeof repository.write>) =>
+      repository.write(...write),
+    onSuccess: (_, [changes]) => refresh(changes),
+  });
+  return useCallback((...write) => mutateAsync(write), [mutateAsync]);
+}

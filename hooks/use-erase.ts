@@ -1,0 +1,20 @@
+import { useStore } from "jotai";
+import { firstLaunch } from "@/libs/changes";
+import { lockedAtom, stagedImportAtom } from "./atoms";
+import { useCommit } from "./use-commit";
+import { useServices } from "./use-services";
+
+/** Returns the app to its first launch. */
+export function useErase(): () => Promise<void> {
+  const { newId, clock, files } = useServices();
+  const commit = useCommit();
+  const store = useStore();
+
+  return async () => {
+    // First, so that a failure here is not reported over data that has already gone.
+    await files.clearCache();
+    await commit(firstLaunch(newId, clock.now()));
+    store.set(stagedImportAtom, null);
+    store.set(lockedAtom, false);
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  useQuery,
+  useQueryClient,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useCallback, useMemo } from "react";
+import type { Expense } from "@/libs/records";
+import type { Repository } from "@/libs/repository";
+import { cacheKeys } from "./cache-keys";
+import { useServices } from "./use-services";
+
+/** How far back into other events the name suggestions look. */
+const LATEST_FOR_SUGGESTIONS = 1_000;
+
+function expensesQuery(
+  repository: Repository,
+  eventId: string,
+): FetchQueryOptions<Expense[]> {
+  return {
+    queryKey: cacheKeys.expensesOf(eventId),
+    queryFn: () => repository.expensesOf(eventId),
+    // A write keeps the objects of untouched rows, so there is nothing to compare.
+    structuralSharing: false,
+  };
+}
+
+export function useExpenses(eventId: string): UseQueryResult<Expense[]> {
+  return useQuery(expensesQuery(useServices().repository, eventId));
+}
+
+/** Starts reading an event's expenses before its screen asks for them. */
+export function usePreloadExpenses(): (eventId: string) => void {
+  const { repository } = useServices();
+  const cache = useQueryClient();
+  return useCallback(
+    (eventId) => void cache.prefetchQuery(expensesQuery(repository, eventId)),
+    [cache, repository],
+  );
+}
+
+/** An event's own expenses, and the latest of every other event. */
+export function usePastExpenses(eventId: string): Expense[] {
+  const { repository } = useServices();
+  const { data: own } = useExpenses(eventId);
+  const { data: latest } = useQuery({
+    queryKey: cacheKeys.latestExpenses,
+    queryFn: () => repository.latestExpenses(LATEST_FOR_SUGGESTIONS),
+    gcTime: 0,
+  });
+  return useMemo(
+    () =>
+      (latest ?? [])
+        .filter((expense) => expense.eventId !== eventId)
+        .concat(own ?? []),
+    [latest, own, eventId],
+  );
+}

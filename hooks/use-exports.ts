@@ -1,0 +1,109 @@
+import { useStore } from "jotai";
+import { toast } from "sonner-native";
+import { holdFileLimit } from "@/libs/backup/format";
+import { backupToJson, recordsOfEvent } from "@/libs/backup/write";
+import { dayOf } from "@/libs/days";
+import { failAs } from "@/libs/errors";
+import type { OutgoingFile, OutgoingPdf } from "@/libs/ports";
+import type { OnProgress } from "@/libs/progress";
+import type { BudgetEvent, Expense } from "@/libs/records";
+import { expensesToCsv } from "@/libs/share/csv";
+import { exportName } from "@/libs/share/file-name";
+import { reportToHtml } from "@/libs/share/report";
+import { lockedAtom } from "./atoms";
+import { useLabelOf, useMoney } from "./use-overview";
+import { useServices } from "./use-services";
+
+/** Makes a file and hands it to the share sheet. */
+export type Export = (onProgress: OnProgress) => Promise<void>;
+
+export type Exports = {
+  database(): Export;
+  /** Of one event if it is given, and otherwise of everything. */
+  json(event?: BudgetEvent): Export;
+  csv(event: BudgetEvent): Export;
+  pdf(event: BudgetEvent): Export;
+};
+
+export function useExports(): Exports {
+  const { repository, databaseFile, files, clock, dayNames, sort } =
+    useServices();
+  const money = useMoney();
+  const labelOf = useLabelOf();
+  const store = useStore();
+
+  function sharing(
+    make: (
+      now: Date,
+      onProgress: OnProgress,
+    ) => Promise<OutgoingFile | OutgoingPdf>,
+  ): Export {
+    async function share(onProgress: OnProgress): Promise<void> {
+      // Ends any pending Undo, which could not take a deletion back out of the file.
+      toast.dismiss();
+      const file = await make(clock.now(), onProgress);
+      // The share sheet must not open over a lock that came on meanwhile.
+      if (!store.get(lockedAtom))
+        await ("html" in file ? files.sharePdf(file) : files.share(file));
+    }
+    return (onProgress) => share(onProgress).catch(failAs("share-failed"));
+  }
+
+  async function oldestFirst(event: BudgetEvent): Promise<readonly Expense[]> {
+    return sort(await repository.expensesOf(event.id), {
+      sortField: "date",
+      sortDir: "asc",
+    });
+  }
+
+  return {
+    database: () =>
+      sharing(async (now) => ({
+        name: exportName("db", now),
+        mimeType: "application/vnd.sqlite3",
+        content: await databaseFile.exportCopy(),
+      })),
+
+    json: (event) =>
+      sharing(async (now, onProgress) => {
+        const all = await repository.records();
+        const records = event ? recordsOfEvent(all, event.id) : all;
+        const header = {
+          exportedAt: now.toISOString(),
+          currencySymbol: money.symbol,
+        };
+        const json = await backupToJson(
+          { ...header, ...records, scope: event ? "event" : "all" },
+          onProgress,
+        );
+        const content = new TextEncoder().encode(json);
+        // Never hand out a backup that could not be imported.
+        holdFileLimit(content.length);
+        return {
+          name: exportName("json", now, event?.name),
+          mimeType: "application/json",
+          content,
+        };
+      }),
+
+    csv: (event) =>
+      sharing(async (now) => ({
+        name: exportName("csv", now, event.name),
+        mimeType: "text/csv",
+        content: expensesToCsv(await oldestFirst(event), labelOf),
+      })),
+
+    pdf: (event) =>
+      sharing(async (now) => ({
+        name: exportName("pdf", now, event.name),
+        html: reportToHtml({
+          event,
+          expenses: await oldestFirst(event),
+          labelOf,
+          money,
+          dayNames,
+          today: dayOf(now),
+        }),
+      })),
+  };
+}

@@ -1,0 +1,128 @@
+import { useFormik } from "formik";
+import { useState } from "react";
+import type { TextInput } from "react-native";
+import type * as z from "zod";
+import type { Explanation } from "@/libs/errors";
+import { haptics } from "./haptics";
+import { useKeepOnLock, useResumedInput } from "./use-draft";
+import { useLeaveForm, type LeaveForm } from "./use-leave-form";
+import { useTask } from "./use-task";
+
+type TextKey<Input> = {
+  [Key in keyof Input]: Input[Key] extends string | null ? Key : never;
+}[keyof Input] &
+  string;
+
+type Save<Fields> = (fields: Fields) => Promise<void> | void;
+
+export type FieldBinding = {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+  ref(input: TextInput | null): void;
+};
+
+export type Form<Input, Fields> = LeaveForm & {
+  title: string;
+  values: Input;
+  dirty: boolean;
+  /** Why the last save failed. The input is kept. */
+  failure: Explanation | null;
+  set(change: Partial<Input>): void;
+  reset(values: Input): void;
+  errorOf(name: keyof Input & string): string | undefined;
+  /** The props that tie a text field to a value. */
+  field(name: TextKey<Input>): FieldBinding;
+  focus(name: TextKey<Input>): void;
+  /** Calls `save` if the input is valid. If not, shows why and focuses the first bad field. */
+  submit(save: Save<Fields>): void;
+  submitAndLeave(save: Save<Fields>): void;
+  /** For a write that does not use the input, such as a delete. */
+  leaveAfter(job: () => Promise<void>): void;
+};
+
+type Options<Input, Fields> = {
+  title: string;
+  /** The form's own address, at which a draft is resumed. */
+  href: string;
+  rules: z.ZodType<Fields, Input>;
+  initial: () => Input;
+  /** Shows errors while typing, and not only after a try to save. */
+  eager?: boolean;
+};
+
+/** The first message for each field, in the order of the fields. */
+function faultsIn(values: unknown, rules: z.ZodType): Record<string, string> {
+  const faults: Record<string, string> = {};
+  for (const { path, message } of rules.safeParse(values).error?.issues ?? [])
+    faults[String(path[0])] ??= message;
+  return faults;
+}
+
+export function useForm<Input extends Record<string, unknown>, Fields>({
+  title,
+  href,
+  rules,
+  initial,
+  eager = false,
+}: Options<Input, Fields>): Form<Input, Fields> {
+  const [pristine, setPristine] = useState(initial);
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const task = useTask();
+  const { values, submitCount, setValues, resetForm, submitForm } =
+    useFormik<Input>({
+      initialValues: useResumedInput<Input>(href) ?? pristine,
+      validate: (typed) => faultsIn(typed, rules),
+      validateOnChange: false,
+      onSubmit: async (typed) => rules.parse(typed),
+    });
+
+  const dirty = Object.keys(values).some(
+    (name) => values[name] !== pristine[name],
+  );
+  const leaving = useLeaveForm(dirty);
+  useKeepOnLock(dirty ? { href, title, values } : null);
+
+  // Derived and not stored, so that a message goes with the keystroke that mends it.
+  const errors = eager || submitCount > 0 ? faultsIn(values, rules) : {};
+  const set = (change: Partial<Input>): void =>
+    void setValues((current) => ({ ...current, ...change }));
+  const focus = (name: string): void => inputs.get(name)?.focus();
+
+  function submit(save: Save<Fields>): void {
+    task.run(async () => {
+      const fields: Fields | undefined = await submitForm();
+      if (fields) return save(fields);
+      haptics.refuse();
+      focus(Object.keys(faultsIn(values, rules))[0] ?? "");
+    });
+  }
+
+  return {
+    ...leaving,
+    title,
+    values,
+    dirty,
+    failure: task.failure,
+    set,
+    focus,
+    errorOf: (name) => errors[name],
+    reset(next) {
+      setPristine(next);
+      resetForm({ values: next });
+    },
+    field: (name) => ({
+      value: String(values[name] ?? ""),
+      error: errors[name],
+      onChangeText: (text) => set({ [name]: text } as Partial<Input>),
+      ref: (input) => void inputs.set(name, input),
+    }),
+    submit,
+    leaveAfter: (job) => task.run(() => job().then(() => leaving.leave())),
+    submitAndLeave: (save) =>
+      submit(async (fields) => {
+        await save(fields);
+        leaving.leave();
+      }),
+  };
+}

@@ -1,0 +1,50 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { labelsFrom, type LabelOf } from "@/libs/categories";
+import { createMoney, type Money } from "@/libs/money";
+import type { Category } from "@/libs/records";
+import type { EventSummary, Overview } from "@/libs/repository";
+import { cacheKeys } from "./cache-keys";
+import { useRecord } from "./use-record";
+import { useServices } from "./use-services";
+
+/** The overview is read at launch, so this never has to wait. */
+function useOverview<T>(select: (overview: Overview) => T): T {
+  const { repository } = useServices();
+  return useSuspenseQuery({
+    queryKey: cacheKeys.overview,
+    queryFn: () => repository.overview(),
+    select,
+  }).data;
+}
+
+export function useEvents(): EventSummary[] {
+  return useOverview(({ events }) => events);
+}
+
+export function useEvent(id: string | undefined): EventSummary | undefined {
+  return useRecord(useEvents(), id);
+}
+
+export function useCategories(): Category[] {
+  return useOverview(({ categories }) => categories);
+}
+
+export function useCategoryUse(): Overview["categoryUse"] {
+  return useOverview(({ categoryUse }) => categoryUse);
+}
+
+export function useLabelOf(): LabelOf {
+  const categories = useCategories();
+  return useMemo(() => labelsFrom(categories), [categories]);
+}
+
+export function useHasPin(): boolean {
+  return useOverview(({ settings }) => settings.pinHash !== null);
+}
+
+export function useMoney(): Money {
+  const { locale } = useServices();
+  const symbol = useOverview(({ settings }) => settings.currencySymbol);
+  return useMemo(() => createMoney(locale, symbol), [locale, symbol]);
+}

@@ -1,0 +1,36 @@
+import * as z from "zod";
+import type { Money } from "../money";
+import { eventRules, noteRules, type BudgetEvent } from "../records";
+import { asTyped, typedAmount, type Typed } from "./typed";
+
+export type EventFields = Pick<
+  BudgetEvent,
+  "name" | "type" | "budgetMinor" | "date" | "note"
+>;
+type EventInput = Typed<EventFields, "budgetMinor" | "note">;
+
+export function eventFormRules(
+  money: Money,
+): z.ZodType<EventFields, EventInput> {
+  const { name, type, date } = eventRules.shape;
+  return z.object({
+    name,
+    type,
+    budgetMinor: typedAmount(money).transform((minor) => minor ?? 0),
+    date: date.unwrap(),
+    note: noteRules,
+  });
+}
+
+export function eventInput(
+  event: BudgetEvent | undefined,
+  money: Money,
+): EventInput {
+  return {
+    name: event?.name ?? "",
+    type: event?.type ?? "other",
+    budgetMinor: asTyped(event?.budgetMinor || null, money),
+    date: event?.date ?? null,
+    note: event?.note ?? "",
+  };
+}

@@ -1,0 +1,38 @@
+import * as z from "zod";
+import { MAX_AMOUNT_MINOR } from "../limits";
+import type { Money } from "../money";
+import type { AmountFault } from "../parse-amount";
+
+// A form's rules turn what is typed (its Input) into what is stored (its Fields).
+// Keys stand in the order of the screen, so the first fault is the topmost.
+
+/** `Fields` as a form holds it, with `Keys` as typed text. */
+export type Typed<Fields, Keys extends keyof Fields> = Omit<Fields, Keys> &
+  Record<Keys, string>;
+
+/** A typed amount in minor units, or null if the field is empty. */
+export function typedAmount(
+  money: Money,
+  negative = "An amount cannot be negative",
+): z.ZodType<number | null, string> {
+  const messages: Record<Exclude<AmountFault, "missing">, string> = {
+    negative,
+    "not-an-amount": `That is not an amount. Type it like ${money.formatBare(1250_50)}`,
+    "too-precise": "Use no more than 2 decimals",
+    "too-large": `The maximum is ${money.formatBare(MAX_AMOUNT_MINOR)}`,
+  };
+  return z.string().transform((typed, context) => {
+    const amount = money.parse(typed);
+    if ("minor" in amount) return amount.minor;
+    if (amount.fault !== "missing") context.addIssue(messages[amount.fault]);
+    return null;
+  });
+}
+
+/** The reverse of `typedAmount`. */
+export function asTyped(
+  minor: number | null | undefined,
+  money: Money,
+): string {
+  return typeof minor === "number" ? money.formatBare(minor) : "";
+}
