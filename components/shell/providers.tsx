@@ -1,0 +1,20 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Provider as AtomProvider } from "jotai";
+import type { ReactNode } from "react";
+import type { Launched } from "@/hooks/launch";
+import { ServicesContext } from "@/hooks/use-services";
+
+export function Providers({
+  services,
+  cache,
+  store,
+  children,
+}: Launched & { children: ReactNode }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={cache}>
+        <AtomProvider store={store}>{children}</AtomProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

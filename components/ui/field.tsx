@@ -1,0 +1,121 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+import { Announcement } from "./announcement";
+import { Pile, Row } from "./layout";
+import { Text } from "./text";
+import { themed, usePalette } from "./theme";
+import { RADIUS, SIZE, SPACE, TYPE } from "./tokens";
+
+type FieldProps = { label?: string; error?: string; children: ReactNode };
+
+/** A part of a form: a label above, and any error below. */
+export function Field({ label, error, children }: FieldProps): ReactNode {
+  return (
+    <Pile style={useFieldStyles().field}>
+      {label && (
+        <Text type="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error && (
+        <Announcement role="alert" type="caption" tone="danger">
+          {error}
+        </Announcement>
+      )}
+    </Pile>
+  );
+}
+
+export type InputProps = TextInputProps & {
+  label: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+  before?: ReactNode;
+  after?: ReactNode;
+};
+
+/** The box alone. Its label is for screen readers. */
+export function Input({
+  label,
+  error,
+  before,
+  after,
+  style,
+  ...props
+}: InputProps): ReactNode {
+  const styles = useFieldStyles();
+  const { muted, accent } = usePalette();
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <Row
+      style={[
+        styles.box,
+        focused && styles.focused,
+        error !== undefined && styles.invalid,
+      ]}
+    >
+      {before}
+      <TextInput
+        autoComplete="off"
+        {...props}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        placeholderTextColor={muted}
+        cursorColor={accent}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.text,
+          styles.input,
+          props.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {after}
+    </Row>
+  );
+}
+
+export function TextField(props: InputProps): ReactNode {
+  return (
+    <Field label={props.label} error={props.error}>
+      <Input {...props} />
+    </Field>
+  );
+}
+
+/** Props that make Enter move on to another field, with the keyboard staying up. */
+export function enterMovesOn(onSubmitEditing: () => void): TextInputProps {
+  return { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing };
+}
+
+export const useFieldStyles = themed(({ field, text, accent, danger }) => ({
+  field: { rowGap: 6 },
+  box: {
+    minHeight: SIZE.field,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.field,
+    borderWidth: SIZE.border,
+    borderColor: field,
+    backgroundColor: field,
+  },
+  focused: { borderColor: accent },
+  invalid: { borderColor: danger },
+  // The box's border shows the focus, in place of the browser's outline.
+  text: {
+    color: text,
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    alignSelf: "stretch",
+    paddingVertical: SPACE.md,
+  },
+  multiline: { minHeight: SIZE.field * 1.5, textAlignVertical: "top" },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import type { Form } from "@/hooks/use-form";
+import { TextButton } from "./button";
+import { Confirmation } from "./confirmation";
+import { ModalBody, ModalScreen } from "./modal-screen";
+
+type Props<Input, Fields> = {
+  form: Form<Input, Fields>;
+  /** The form closes once this has succeeded. */
+  onSave(fields: Fields): Promise<void> | void;
+  saveLabel?: string;
+  /** Takes the place of Cancel. */
+  left?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A form under the Cancel, title and Save header. */
+export function FormScreen<Input, Fields>({
+  form,
+  onSave,
+  saveLabel = "Save",
+  left,
+  footer,
+  children,
+}: Props<Input, Fields>): ReactNode {
+  return (
+    <ModalScreen
+      title={form.title}
+      failure={form.failure}
+      left={left ?? <TextButton label="Cancel" onPress={form.leave} />}
+      right={
+        <TextButton
+          bold
+          label={saveLabel}
+          onPress={() => form.submitAndLeave(onSave)}
+        />
+      }
+      footer={footer}
+    >
+      <ModalBody>{children}</ModalBody>
+      {form.interrupted && (
+        <Confirmation
+          title="Discard your changes?"
+          message="What you entered has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={form.interrupted.discard}
+          onCancel={form.interrupted.stay}
+        />
+      )}
+    </ModalScreen>
+  );
+}

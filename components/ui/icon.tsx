@@ -1,0 +1,66 @@
+import Feather from "@expo/vector-icons/Feather";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "./theme";
+import { RADIUS, SIZE, type Tone } from "./tokens";
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+/** Icons decorate. The control around one carries the name. */
+export function Icon({
+  name,
+  size = 20,
+  tone = "text",
+}: {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}): ReactNode {
+  return (
+    <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />
+  );
+}
+
+type TileProps = { name: IconName; size?: number; tone?: "accent" | "danger" };
+
+export function IconTile({
+  name,
+  size = SIZE.tile,
+  tone = "accent",
+}: TileProps): ReactNode {
+  const backgroundColor = usePalette()[`${tone}Tint`];
+  const borderRadius = (RADIUS.field * size) / SIZE.tile;
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius, backgroundColor },
+      ]}
+    >
+      <Icon name={name} size={size / 2} tone={tone} />
+    </View>
+  );
+}
+
+export function Swatch({
+  colour,
+  size = 10,
+}: {
+  colour: string;
+  size?: number;
+}): ReactNode {
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colour,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: "center", justifyContent: "center" },
+});

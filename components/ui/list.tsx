@@ -1,0 +1,106 @@
+import { Children, type ReactNode } from "react";
+import { View } from "react-native";
+import { dotted } from "@/libs/text";
+import { Icon, IconTile, type IconName } from "./icon";
+import { layout, Pile, Row } from "./layout";
+import { Tappable, type TappableProps } from "./tappable";
+import { Text } from "./text";
+import { themed } from "./theme";
+import { RADIUS, SIZE, SPACE } from "./tokens";
+
+/** A card of rows, with a line between each two. */
+export function Group({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useListStyles();
+  return (
+    <Pile>
+      {title && (
+        <Text role="heading" type="label" tone="muted" style={layout.gutters}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.card}>
+        {Children.map(Children.toArray(children), (child, index) => (
+          <View style={index > 0 && styles.divided}>{child}</View>
+        ))}
+      </View>
+    </Pile>
+  );
+}
+
+type Props = Omit<TappableProps, "children"> & {
+  label: string;
+  hint?: string;
+  value?: string;
+  icon?: IconName;
+  /** Takes the place of the icon. */
+  lead?: ReactNode;
+  /** Takes the place of the chevron. */
+  trail?: ReactNode;
+  danger?: boolean;
+};
+
+const CHEVRON = <Icon name="chevron-right" size={18} tone="muted" />;
+
+export function ListRow({
+  label,
+  hint,
+  value,
+  icon,
+  lead,
+  trail = CHEVRON,
+  danger,
+  ...props
+}: Props): ReactNode {
+  return (
+    <Tappable
+      aria-label={label}
+      accessibilityHint={dotted(value, hint)}
+      {...props}
+      style={useListStyles().row}
+    >
+      {icon ? (
+        <IconTile name={icon} size={34} tone={danger ? "danger" : "accent"} />
+      ) : (
+        lead
+      )}
+      <Pile fill gap="hair">
+        <Row spread wrap>
+          <Text tone={danger ? "danger" : "text"} style={layout.shrink}>
+            {label}
+          </Text>
+          {value !== undefined && <Text tone="muted">{value}</Text>}
+        </Row>
+        {hint && (
+          <Text type="caption" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </Pile>
+      {trail}
+    </Tappable>
+  );
+}
+
+export const useListStyles = themed(({ card, separator }) => ({
+  card: {
+    borderRadius: RADIUS.card,
+    backgroundColor: card,
+    overflow: "hidden",
+  },
+  divided: { borderTopWidth: 1, borderTopColor: separator },
+  row: {
+    minHeight: SIZE.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: 10,
+    outlineOffset: -SPACE.hair,
+  },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
+import type { Explanation } from "@/libs/errors";
+import { Button } from "./button";
+import { IconTile, type IconName } from "./icon";
+import { layout, Pile } from "./layout";
+import { Mark } from "./mark";
+import { Text } from "./text";
+import { SIZE, SPACE } from "./tokens";
+
+type Props = Explanation & {
+  /** Takes the place of the app's mark. */
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+  style?: ViewStyle;
+};
+
+/** An empty, error or not-found state, which says what to do next. */
+export function Notice({
+  title,
+  detail,
+  icon,
+  action,
+  style,
+}: Props): ReactNode {
+  return (
+    <Pile gap="gutter" style={[layout.centred, styles.notice, style]}>
+      {icon ? <IconTile name={icon} size={SIZE.fab} /> : <Mark />}
+      <Pile style={styles.words}>
+        <Text role="heading" type="title" centred>
+          {title}
+        </Text>
+        {detail && (
+          <Text tone="muted" centred>
+            {detail}
+          </Text>
+        )}
+      </Pile>
+      {action && <Button {...action} />}
+    </Pile>
+  );
+}
+
+/** Stands in for data that is not there: nothing while it loads, and a way to retry if it failed. */
+export function Unloaded({
+  query,
+}: {
+  query: { isError: boolean; refetch(): unknown };
+}): ReactNode {
+  if (!query.isError) return null;
+  return (
+    <Notice
+      icon="alert-circle"
+      title="Could not read your data"
+      detail="Nothing was changed."
+      action={{ label: "Try again", onPress: query.refetch }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, paddingVertical: SPACE.xxl },
+  words: { width: "100%", maxWidth: 300 },
+});

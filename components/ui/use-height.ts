@@ -1,0 +1,14 @@
+import { useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+/** A view's height, and its `onLayout`. `usual` is the height at the default text size. */
+export function useHeight(
+  usual: number,
+): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(usual);
+  // A browser measures a screen that another covers as empty.
+  return [
+    height,
+    ({ nativeEvent }) => setHeight(nativeEvent.layout.height || height),
+  ];
+}
