@@ -1,0 +1,1 @@
+export { CurrencyForm as default } from "@/components/settings/currency-form";

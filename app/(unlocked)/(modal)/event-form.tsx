@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { EventForm } from "@/components/events/event-form";
+import { NotFound } from "@/components/ui/not-found";
+import { useEvent } from "@/hooks/use-overview";
+
+export default function EventFormRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const event = useEvent(id);
+  return id && !event ? (
+    <NotFound what="Event" />
+  ) : (
+    <EventForm key={id} event={event} />
+  );
+}

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { FilterForm } from "@/components/filter/filter-form";
+import { NotFound } from "@/components/ui/not-found";
+import { Unloaded } from "@/components/ui/notice";
+import { useEvent } from "@/hooks/use-overview";
+import { useSpending } from "@/hooks/use-spending";
+
+export default function FilterRoute(): ReactNode {
+  const { eventId = "" } = useLocalSearchParams<{ eventId?: string }>();
+  const event = useEvent(eventId);
+  const { spending, query } = useSpending(eventId);
+
+  if (!event) return <NotFound what="Event" />;
+  return spending ? (
+    <FilterForm eventId={eventId} {...spending} />
+  ) : (
+    <Unloaded query={query} />
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { CategoryList } from "@/components/categories/category-list";
+import { IconButton } from "@/components/ui/button";
+import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
+import { routes } from "@/hooks/routes";
+
+export default function CategoriesRoute(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Categories">
+        <IconButton
+          icon="plus"
+          label="Add category"
+          onPress={() => router.navigate(routes.categoryForm())}
+        />
+      </ScreenHeader>
+      <ScreenBody>
+        <CategoryList />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { EventHeader } from "@/components/event-detail/event-header";
+import { EventTabs } from "@/components/event-detail/event-tabs";
+import { FloatingButton } from "@/components/ui/button";
+import { NotFound } from "@/components/ui/not-found";
+import { Screen } from "@/components/ui/screen";
+import { routes } from "@/hooks/routes";
+import { useEvent } from "@/hooks/use-overview";
+
+export default function EventLayout(): ReactNode {
+  const event = useEvent(useLocalSearchParams<{ id: string }>().id);
+  if (!event) return <NotFound what="Event" />;
+
+  return (
+    <Screen>
+      <EventHeader event={event} />
+      <FloatingButton
+        label="Add expense"
+        onPress={() => router.navigate(routes.expenseForm(event.id))}
+      />
+      <EventTabs event={event} />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { EventList } from "@/components/events/event-list";
+import { EventsHeader } from "@/components/events/events-header";
+import { FloatingButton } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { routes } from "@/hooks/routes";
+
+export default function EventsRoute(): ReactNode {
+  return (
+    <Screen>
+      <EventsHeader />
+      <FloatingButton
+        label="Add event"
+        onPress={() => router.navigate(routes.eventForm())}
+      />
+      <EventList />
+    </Screen>
+  );
+}

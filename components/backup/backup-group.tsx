@@ -1,0 +1,78 @@
+import { router, useNavigation } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FailureNote } from "@/components/ui/failure-note";
+import { Pile } from "@/components/ui/layout";
+import { Group, ListRow } from "@/components/ui/list";
+import { JobProgress } from "@/components/ui/progress-bar";
+import { SPACE } from "@/components/ui/tokens";
+import { stagedImportAtom } from "@/hooks/atoms";
+import { routes } from "@/hooks/routes";
+import { useExports } from "@/hooks/use-exports";
+import { useDropImportOnLeave, useStageImport } from "@/hooks/use-stage-import";
+import type { Task } from "@/hooks/use-task";
+
+/** The three rows share one task, so only one of them runs at a time. */
+export function BackupGroup({ task }: { task: Task }): ReactNode {
+  const share = useExports();
+  const stage = useStageImport();
+  const navigation = useNavigation();
+
+  async function importFile(): Promise<void> {
+    if ((await stage()) && navigation.isFocused())
+      router.navigate(routes.import);
+  }
+
+  return (
+    <Group title="Backup">
+      <ListRow
+        icon="database"
+        label="Export .db"
+        hint="A full copy, for a new phone"
+        onPress={() => task.run(share.database())}
+      />
+      <ListRow
+        icon="file-text"
+        label="Export JSON"
+        hint="A copy that others can merge"
+        onPress={() => task.run(share.json())}
+      />
+      <ListRow
+        icon="download"
+        label="Import file"
+        onPress={() => task.run(importFile)}
+      />
+    </Group>
+  );
+}
+
+/** The progress or failure of those rows, at the foot of the screen however far it is scrolled. */
+export function BackupStatus({ task }: { task: Task }): ReactNode {
+  const staged = useAtomValue(stagedImportAtom);
+  const marginBottom = useSafeAreaInsets().bottom;
+  useDropImportOnLeave("refused");
+
+  const failure =
+    task.failure ?? (staged?.status === "refused" ? staged.failure : null);
+  const job =
+    staged?.status === "reading"
+      ? { label: "Reading the file…", progress: staged.progress }
+      : { label: "Preparing the file…", progress: task.progress };
+  if (job.progress === null && !failure) return null;
+
+  return (
+    <Pile style={[styles.status, { marginBottom }]}>
+      {job.progress === null ? (
+        <FailureNote failure={failure} />
+      ) : (
+        <JobProgress {...job} />
+      )}
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { padding: SPACE.gutter, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { Figure } from "@/components/ui/figure";
+import { IconTile } from "@/components/ui/icon";
+import { layout, Pile, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { themed } from "@/components/ui/theme";
+import { RADIUS, SPACE } from "@/components/ui/tokens";
+import { useServices } from "@/hooks/use-services";
+import type { BackupFile } from "@/libs/backup/format";
+import { dayOf } from "@/libs/days";
+import { counted, dotted, formatCount, nounFor } from "@/libs/text";
+
+export function FileSummary({
+  file: { name, kind, backup },
+}: {
+  file: BackupFile;
+}): ReactNode {
+  const { dayNames } = useServices();
+  const styles = useStyles();
+  const counts = {
+    event: backup.events.length,
+    expense: backup.expenses.length,
+    category: backup.categories.length,
+  };
+  const exported =
+    backup.exportedAt &&
+    `Exported ${dayNames.plain(dayOf(new Date(backup.exportedAt)))}`;
+
+  return (
+    <>
+      <Row gap="md">
+        <IconTile name={kind === "db" ? "database" : "file-text"} />
+        <Pile fill gap="hair">
+          <Text type="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text type="caption" tone="muted">
+            {dotted(
+              backup.scope === "event" ? "Shared event" : "Full backup",
+              exported,
+            )}
+          </Text>
+        </Pile>
+      </Row>
+      <Row>
+        {Object.entries(counts).map(([noun, count]) => (
+          <Pile
+            key={noun}
+            fill
+            accessible
+            role="group"
+            aria-label={counted(count, noun)}
+            gap="hair"
+            style={[layout.centred, styles.count]}
+          >
+            <Figure type="cardFigure">{formatCount(count)}</Figure>
+            <Figure type="caption" tone="muted">
+              {nounFor(count, noun)}
+            </Figure>
+          </Pile>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themed(({ field }) => ({
+  count: {
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: field,
+  },
+}));

@@ -1,0 +1,98 @@
+import { useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+import { Button, TextButton } from "@/components/ui/button";
+import { Pile } from "@/components/ui/layout";
+import { ModalScreen } from "@/components/ui/modal-screen";
+import { JobProgress } from "@/components/ui/progress-bar";
+import { showToast } from "@/components/ui/toast";
+import type { ReadyImport } from "@/hooks/atoms";
+import { stagedImportAtom } from "@/hooks/atoms";
+import { useCommit } from "@/hooks/use-commit";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useChooseForImport, useImportPlans } from "@/hooks/use-import-plans";
+import { useMoney } from "@/hooks/use-overview";
+import { useTask } from "@/hooks/use-task";
+import { describeResult } from "@/libs/backup/describe";
+import { symbolsClash } from "@/libs/backup/plan";
+import { toggled } from "@/libs/collections";
+import type { OnProgress } from "@/libs/progress";
+import type { Records } from "@/libs/records";
+import { FileSummary } from "./file-summary";
+import { MergeDetails } from "./merge-details";
+import { ModeOption } from "./mode-option";
+import { SymbolChoice } from "./symbol-choice";
+
+export function ImportPreview({
+  staged,
+  device,
+}: {
+  staged: ReadyImport;
+  device: Records;
+}): ReactNode {
+  const { file, choices } = staged;
+  const { symbol } = useMoney();
+  const { plans, plan } = useImportPlans(staged, device);
+  const choose = useChooseForImport();
+  const setStaged = useSetAtom(stagedImportAtom);
+  const commit = useCommit();
+  const goBack = useGoBack();
+  const task = useTask();
+
+  const busy = task.progress !== null;
+  const clash =
+    plan.mode === "merge" && symbolsClash(device, symbol, file.backup);
+  const blocked = plan.refusal !== null || (clash && choices.symbol === null);
+
+  async function confirm(onProgress: OnProgress): Promise<void> {
+    await commit(plan.changes, onProgress);
+    setStaged(null);
+    goBack();
+    showToast(describeResult(plan));
+  }
+
+  return (
+    <ModalScreen
+      title="Import"
+      left={<TextButton label="Cancel" disabled={busy} onPress={goBack} />}
+      failure={plan.refusal ?? task.failure}
+      footer={
+        <>
+          <JobProgress label="Importing…" progress={task.progress} />
+          <Button
+            label="Confirm import"
+            disabled={busy || blocked}
+            onPress={() => task.run(confirm)}
+          />
+        </>
+      }
+    >
+      <MergeDetails
+        plan={plan}
+        keep={choices.keep}
+        onToggleKeep={(id) =>
+          choose({ keep: new Set(toggled([...choices.keep], id)) })
+        }
+      >
+        <FileSummary file={file} />
+        <Pile role="radiogroup" aria-label="How to import">
+          {plans.map((option) => (
+            <ModeOption
+              key={option.mode}
+              plan={option}
+              chosen={option === plan}
+              onPress={() => choose({ mode: option.mode })}
+            />
+          ))}
+        </Pile>
+        {clash && (
+          <SymbolChoice
+            mine={symbol}
+            theirs={file.backup.currencySymbol ?? ""}
+            chosen={choices.symbol}
+            onChoose={(chosen) => choose({ symbol: chosen })}
+          />
+        )}
+      </MergeDetails>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { Chip } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
+import { Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+
+type Props = {
+  mine: string;
+  theirs: string;
+  chosen: string | null;
+  onChoose(symbol: string): void;
+};
+
+const shown = (symbol: string): string => symbol || "no symbol";
+
+export function SymbolChoice({
+  mine,
+  theirs,
+  chosen,
+  onChoose,
+}: Props): ReactNode {
+  return (
+    <Field label="Choose a currency symbol">
+      <Text type="caption">
+        This device uses {shown(mine)} and the file uses {shown(theirs)}.
+        Amounts are not converted.
+      </Text>
+      <Row wrap role="radiogroup" aria-label="Currency symbol">
+        {[mine, theirs].map((symbol) => (
+          <Chip
+            key={symbol}
+            role="radio"
+            label={`Use ${shown(symbol)}`}
+            chosen={symbol === chosen}
+            onPress={() => onChoose(symbol)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Swatch } from "@/components/ui/icon";
+import { Group, ListRow } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { routes } from "@/hooks/routes";
+import { useCategories, useCategoryUse } from "@/hooks/use-overview";
+import { counted, spoken } from "@/libs/text";
+
+export function CategoryList(): ReactNode {
+  const categories = useCategories();
+  const categoryUse = useCategoryUse();
+  const edit = (id?: string): void => router.navigate(routes.categoryForm(id));
+
+  if (categories.length === 0) {
+    return (
+      <Notice
+        icon="tag"
+        title="No categories"
+        detail="Categories show where an event's money goes."
+        action={{ label: "Create category", onPress: edit }}
+      />
+    );
+  }
+  return (
+    <Group>
+      {categories.map(({ id, name, colour }) => {
+        const uses = counted(categoryUse[id] ?? 0, "expense");
+        return (
+          <ListRow
+            key={id}
+            lead={<Swatch colour={colour} size={22} />}
+            label={name}
+            value={uses}
+            aria-label={spoken(name, uses)}
+            accessibilityHint="Edits this category"
+            onPress={() => edit(id)}
+          />
+        );
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { IconButton } from "@/components/ui/button";
+import { ScreenHeader } from "@/components/ui/screen";
+import { routes } from "@/hooks/routes";
+import { useServices } from "@/hooks/use-services";
+import { useToday } from "@/hooks/use-today";
+import { distanceTo } from "@/libs/days";
+import { typeAndDate } from "@/libs/event-types";
+import type { BudgetEvent } from "@/libs/records";
+import { dotted } from "@/libs/text";
+import { ShareSheet } from "./share-sheet";
+
+export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {
+  const { dayNames } = useServices();
+  const today = useToday();
+  const [sharing, setSharing] = useState(false);
+
+  return (
+    <ScreenHeader
+      title={event.name}
+      subtitle={dotted(
+        typeAndDate(event, dayNames),
+        event.date && distanceTo(event.date, today),
+      )}
+    >
+      <IconButton
+        icon="share"
+        label="Share event"
+        onPress={() => setSharing(true)}
+      />
+      <IconButton
+        icon="edit-2"
+        label="Edit event"
+        onPress={() => router.navigate(routes.eventForm(event.id))}
+      />
+      {sharing && (
+        <ShareSheet event={event} onClose={() => setSharing(false)} />
+      )}
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentType, ReactNode } from "react";
+import { View } from "react-native";
+import { Unloaded } from "@/components/ui/notice";
+import { useSpending, type Spending } from "@/hooks/use-spending";
+import { useOpenEvent } from "./event-context";
+
+/** Shows a tab once the open event's expenses are read. */
+export function LoadedTab({
+  tab: Tab,
+}: {
+  tab: ComponentType<Spending>;
+}): ReactNode {
+  const { event, collapse } = useOpenEvent();
+  const { spending, query } = useSpending(event.id);
+  if (spending) return <Tab {...spending} />;
+  return (
+    <View style={{ paddingTop: collapse.inset }}>
+      <Unloaded query={query} />
+    </View>
+  );
+}

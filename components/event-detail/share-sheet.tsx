@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { FailureNote } from "@/components/ui/failure-note";
+import { layout, Pile } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list";
+import { Sheet } from "@/components/ui/overlay";
+import { JobProgress } from "@/components/ui/progress-bar";
+import { useExports } from "@/hooks/use-exports";
+import { useTask } from "@/hooks/use-task";
+import type { BudgetEvent } from "@/libs/records";
+
+const WAYS = [
+  {
+    format: "json",
+    icon: "users",
+    label: "Send to a co-organiser",
+    hint: "This event only, to merge into their Bunting",
+  },
+  {
+    format: "csv",
+    icon: "grid",
+    label: "Spreadsheet (CSV)",
+    hint: "One row per expense",
+  },
+  {
+    format: "pdf",
+    icon: "file-text",
+    label: "Report (PDF)",
+    hint: "Totals, chart and every expense",
+  },
+] as const;
+
+export function ShareSheet({
+  event,
+  onClose,
+}: {
+  event: BudgetEvent;
+  onClose(): void;
+}): ReactNode {
+  const share = useExports();
+  const task = useTask();
+
+  return (
+    <Sheet title="Share event" onClose={onClose}>
+      {WAYS.map(({ format, ...row }) => (
+        <ListRow
+          key={format}
+          {...row}
+          // Closes afterwards: iOS cannot open its share sheet over a modal that is closing.
+          onPress={() =>
+            task.run((onProgress) =>
+              share[format](event)(onProgress).then(onClose),
+            )
+          }
+        />
+      ))}
+      <Pile style={layout.gutters}>
+        <JobProgress label="Preparing the file…" progress={task.progress} />
+        <FailureNote failure={task.failure} />
+      </Pile>
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { Figure } from "@/components/ui/figure";
+import { Icon, IconTile } from "@/components/ui/icon";
+import { Pile, Row } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Tappable } from "@/components/ui/tappable";
+import { Text } from "@/components/ui/text";
+import { themed } from "@/components/ui/theme";
+import { RADIUS, SPACE } from "@/components/ui/tokens";
+import { routes } from "@/hooks/routes";
+import { usePreloadExpenses } from "@/hooks/use-expenses";
+import { useMoney } from "@/hooks/use-overview";
+import { useServices } from "@/hooks/use-services";
+import { typeAndDate } from "@/libs/event-types";
+import type { EventSummary } from "@/libs/repository";
+import { spoken } from "@/libs/text";
+import { balanceOf, headline, headlineInFull, usedLabel } from "@/libs/totals";
+import { EVENT_ICONS } from "./event-icons";
+
+const TONES = { within: "text", over: "danger", "no-budget": "muted" } as const;
+
+function Stat({ label, amount }: { label: string; amount: string }): ReactNode {
+  return (
+    <Figure type="caption" tone="muted">
+      {label} <Text type="label">{amount}</Text>
+    </Figure>
+  );
+}
+
+export const EventCard = memo(function EventCard({
+  event,
+}: {
+  event: EventSummary;
+}): ReactNode {
+  const money = useMoney();
+  const preload = usePreloadExpenses();
+  const about = typeAndDate(event, useServices().dayNames);
+  const balance = balanceOf(event);
+  const used = usedLabel(balance);
+  const spent = money.format(event.spentMinor);
+  const budget = used && money.format(event.budgetMinor);
+
+  return (
+    <Tappable
+      aria-label={spoken(
+        event.name,
+        about,
+        headlineInFull(balance, money),
+        used,
+        `Spent ${spent}`,
+        budget && `Budget ${budget}`,
+      )}
+      onPressIn={() => preload(event.id)}
+      onPress={() => router.navigate(routes.event(event.id))}
+      style={useStyles().card}
+    >
+      <Row gap="md">
+        <IconTile name={EVENT_ICONS[event.type]} />
+        <Pile fill gap="hair">
+          <Text type="header" numberOfLines={1}>
+            {event.name}
+          </Text>
+          <Text type="caption" tone="muted">
+            {about}
+          </Text>
+        </Pile>
+        <Icon name="chevron-right" tone="muted" />
+      </Row>
+      <Pile>
+        <Row spread wrap>
+          <Figure
+            type={used ? "cardFigure" : "header"}
+            tone={TONES[balance.standing]}
+          >
+            {headline(balance, money)}
+            {balance.standing === "within" && (
+              <Text tone="muted"> remaining</Text>
+            )}
+          </Figure>
+          {used && (
+            <Text type="caption" tone="muted">
+              {used}
+            </Text>
+          )}
+        </Row>
+        <ProgressBar
+          key={event.id}
+          label="Budget used"
+          fraction={balance.fill}
+          tone={balance.standing === "over" ? "danger" : "accent"}
+        />
+        <Row spread wrap>
+          <Stat label="Spent" amount={spent} />
+          {budget && <Stat label="Budget" amount={budget} />}
+        </Row>
+      </Pile>
+    </Tappable>
+  );
+});
+
+const useStyles = themed(({ card }) => ({
+  card: {
+    gap: SPACE.md,
+    marginBottom: SPACE.md,
+    padding: SPACE.gutter,
+    borderRadius: RADIUS.card,
+    backgroundColor: card,
+  },
+}));

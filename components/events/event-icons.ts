@@ -1,0 +1,10 @@
+import type { IconName } from "@/components/ui/icon";
+import type { EventType } from "@/libs/records";
+
+export const EVENT_ICONS: Record<EventType, IconName> = {
+  wedding: "heart",
+  trip: "map",
+  party: "gift",
+  gathering: "users",
+  other: "star",
+};

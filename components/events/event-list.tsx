@@ -1,0 +1,54 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useRef, type ReactNode } from "react";
+import { Notice } from "@/components/ui/notice";
+import { ScreenBody, useListPadding } from "@/components/ui/screen";
+import { routes } from "@/hooks/routes";
+import { usePreloadExpenses } from "@/hooks/use-expenses";
+import { useEvents } from "@/hooks/use-overview";
+import type { EventSummary } from "@/libs/repository";
+import { EventCard } from "./event-card";
+import { ResumeOffers } from "./resume-offers";
+
+export function EventList(): ReactNode {
+  const events = useEvents();
+  const padding = useListPadding();
+  const preload = usePreloadExpenses();
+  const list = useRef<FlashListRef<EventSummary>>(null);
+  const offers = useIsFocused() ? <ResumeOffers /> : null;
+
+  // The event last used is the one most likely to be opened next.
+  const latestId = events[0]?.id;
+  useEffect(() => {
+    if (latestId) preload(latestId);
+    list.current?.scrollToTop();
+  }, [latestId, preload]);
+
+  if (events.length === 0) {
+    return (
+      <ScreenBody>
+        {offers}
+        <Notice
+          title="No events yet"
+          detail="Give a wedding, trip or party its own budget, and always know what's left."
+          action={{
+            label: "Create event",
+            onPress: () => router.navigate(routes.eventForm()),
+          }}
+          style={padding}
+        />
+      </ScreenBody>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={events}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <EventCard event={item} />}
+      ListHeaderComponent={offers}
+      contentContainerStyle={padding}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

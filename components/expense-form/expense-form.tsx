@@ -1,0 +1,136 @@
+import { useMemo, useState, type ReactNode } from "react";
+import { useDeleteExpense } from "@/components/expenses/use-delete-expense";
+import { Announcement } from "@/components/ui/announcement";
+import { Button } from "@/components/ui/button";
+import { enterMovesOn, TextField } from "@/components/ui/field";
+import { FormScreen } from "@/components/ui/form-screen";
+import { Pile } from "@/components/ui/layout";
+import { routes } from "@/hooks/routes";
+import { useForm } from "@/hooks/use-form";
+import { useMoney } from "@/hooks/use-overview";
+import { useServices } from "@/hooks/use-services";
+import type { Spending } from "@/hooks/use-spending";
+import { dayOf } from "@/libs/days";
+import {
+  expenseFormRules,
+  expenseInput,
+  type ExpenseFields,
+} from "@/libs/forms/expense";
+import type { BudgetEvent, Expense } from "@/libs/records";
+import { sumOf } from "@/libs/totals";
+import { AmountField } from "./amount-field";
+import { CategoryField } from "./category-field";
+import { DayField } from "./day-field";
+import { NameSuggestions } from "./name-suggestions";
+import { useSaveExpense } from "./use-save-expense";
+
+type Props = { event: BudgetEvent; spending: Spending; expense?: Expense };
+
+export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
+  const { clock, newId } = useServices();
+  const money = useMoney();
+  const saveExpense = useSaveExpense(event.id, spending);
+  const deleteExpense = useDeleteExpense();
+  const [today] = useState(() => dayOf(clock.now()));
+  const [added, setAdded] = useState<Expense | null>(null);
+  const form = useForm({
+    title: expense ? "Edit expense" : "New expense",
+    href: routes.expenseForm(event.id, expense?.id),
+    rules: expenseFormRules(money),
+    initial: () => expenseInput(expense ?? { id: newId(), date: today }, money),
+  });
+
+  const { id, name, date } = form.values;
+  const othersMinor = useMemo(
+    () => sumOf(spending.expenses.filter((other) => other.id !== id)),
+    [spending.expenses, id],
+  );
+
+  async function save(fields: ExpenseFields): Promise<void> {
+    // An untouched expense is not stamped, or it would beat a co-organiser's real edit.
+    if (form.dirty) await saveExpense(fields);
+  }
+
+  async function saveAndAddAnother(fields: ExpenseFields): Promise<void> {
+    const saved = await saveExpense(fields);
+    form.reset(
+      expenseInput(
+        { id: newId(), date: saved.date, categoryId: saved.categoryId },
+        money,
+      ),
+    );
+    form.focus("name");
+    setAdded(saved);
+  }
+
+  function repeat(past: Expense): void {
+    form.set({
+      name: past.name,
+      categoryId: past.categoryId,
+      newCategory: null,
+    });
+    form.focus("amountMinor");
+  }
+
+  const footer = expense ? (
+    <Button
+      look="danger"
+      label="Delete expense"
+      onPress={() => form.leaveAfter(() => deleteExpense(expense))}
+    />
+  ) : (
+    <>
+      {added && !form.dirty && (
+        <Announcement
+          type="chip"
+          tone="muted"
+          centred
+          numberOfLines={2}
+        >{`Added ${money.format(added.amountMinor)} for “${added.name}”`}</Announcement>
+      )}
+      <Button
+        look="tinted"
+        label="Save and add another"
+        disabled={added !== null && !form.dirty}
+        onPress={() => form.submit(saveAndAddAnother)}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen form={form} onSave={save} footer={footer}>
+      <Pile gap="xs">
+        <TextField
+          label="Name"
+          placeholder="What was it for?"
+          autoFocus={!expense}
+          {...form.field("name")}
+          {...enterMovesOn(() => form.focus("amountMinor"))}
+        />
+        <NameSuggestions
+          eventId={event.id}
+          typed={name === expense?.name ? "" : name}
+          onPick={repeat}
+        />
+      </Pile>
+      <AmountField
+        budgetMinor={event.budgetMinor}
+        othersMinor={othersMinor}
+        {...form.field("amountMinor")}
+      />
+      <CategoryField form={form} />
+      <DayField
+        value={date}
+        today={today}
+        error={form.errorOf("date")}
+        onChange={(day) => form.set({ date: day })}
+      />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        {...form.field("note")}
+      />
+    </FormScreen>
+  );
+}

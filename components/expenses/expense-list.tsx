@@ -1,0 +1,123 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from "@shopify/flash-list";
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { useOpenEvent } from "@/components/event-detail/event-context";
+import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
+import { Figure } from "@/components/ui/figure";
+import { layout, Row } from "@/components/ui/layout";
+import { useListPadding } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { SPACE } from "@/components/ui/tokens";
+import { useLabelOf, useMoney } from "@/hooks/use-overview";
+import { useServices } from "@/hooks/use-services";
+import { useToday } from "@/hooks/use-today";
+import type { Expense } from "@/libs/records";
+import {
+  isExpense,
+  withDayHeadings,
+  type ListItem,
+} from "@/libs/view/day-groups";
+import type { ViewPrefs } from "@/libs/view/view-prefs";
+import { ExpenseRow } from "./expense-row";
+import { useDeleteExpense } from "./use-delete-expense";
+
+const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
+
+const keyOf = (item: ListItem): string =>
+  isExpense(item) ? item.id : item.day;
+const kindOf = (item: ListItem): string =>
+  isExpense(item) ? "expense" : "day";
+
+type Props = {
+  expenses: readonly Expense[];
+  view: ViewPrefs;
+  paddingTop: number;
+  empty: ReactElement;
+};
+
+export function ExpenseList({
+  expenses,
+  view,
+  paddingTop,
+  empty,
+}: Props): ReactNode {
+  const { dayNames } = useServices();
+  const money = useMoney();
+  const labelOf = useLabelOf();
+  const today = useToday();
+  const deleteExpense = useDeleteExpense();
+  const onScroll = useCollapseOnScroll(useOpenEvent().collapse);
+
+  const byDay = view.sortField === "date";
+  const items = useMemo(
+    () => (byDay ? withDayHeadings(expenses) : expenses),
+    [byDay, expenses],
+  );
+
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useLayoutEffect(() => list.current?.scrollToTop(), [view]);
+
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (!isExpense(item)) {
+      return (
+        <Row
+          spread
+          accessible
+          role="heading"
+          style={[styles.heading, index > 0 && styles.laterHeading]}
+        >
+          <Text type="label" tone="muted" style={layout.shrink}>
+            {dayNames.brief(item.day, today)}
+          </Text>
+          <Figure type="label" tone="muted">
+            {money.format(item.subtotalMinor)}
+          </Figure>
+        </Row>
+      );
+    }
+    return (
+      <ExpenseRow
+        expense={item}
+        category={labelOf(item.categoryId)}
+        amount={money.format(item.amountMinor)}
+        day={byDay ? null : dayNames.brief(item.date, today)}
+        first={!isExpense(items[index - 1])}
+        last={!isExpense(items[index + 1])}
+        onDelete={deleteExpense}
+      />
+    );
+  }
+
+  return (
+    <AnimatedList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      onScroll={onScroll}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{ ...useListPadding(), paddingTop }}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.gutter, paddingBottom: 6 },
+  laterHeading: { paddingTop: SPACE.gutter },
+});

@@ -1,0 +1,105 @@
+import { router } from "expo-router";
+import { memo, useCallback, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Figure } from "@/components/ui/figure";
+import { Pile } from "@/components/ui/layout";
+import { useListStyles } from "@/components/ui/list";
+import { Tappable } from "@/components/ui/tappable";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { RADIUS } from "@/components/ui/tokens";
+import { routes } from "@/hooks/routes";
+import type { CategoryLabel } from "@/libs/categories";
+import { explain } from "@/libs/errors";
+import type { Expense } from "@/libs/records";
+import { dotted, spoken } from "@/libs/text";
+import { CategoryTile } from "./category-tile";
+import { SwipeToDelete } from "./swipe-to-delete";
+
+const ACTIONS = [{ name: "delete", label: "Delete expense" }];
+
+type Props = {
+  expense: Expense;
+  category: CategoryLabel;
+  amount: string;
+  /** Null under a heading that names the day. */
+  day: string | null;
+  first: boolean;
+  last: boolean;
+  onDelete(expense: Expense): Promise<void>;
+};
+
+export const ExpenseRow = memo(function ExpenseRow({
+  expense,
+  category,
+  amount,
+  day,
+  first,
+  last,
+  onDelete,
+}: Props): ReactNode {
+  const list = useListStyles();
+
+  const remove = useCallback(async () => {
+    try {
+      await onDelete(expense);
+      return true;
+    } catch (error) {
+      showToast(explain(error).title);
+      return false;
+    }
+  }, [expense, onDelete]);
+
+  return (
+    <View style={[styles.frame, first && styles.first, last && styles.last]}>
+      <SwipeToDelete id={expense.id} onDelete={remove}>
+        {(swiping) => (
+          <Tappable
+            aria-label={spoken(
+              expense.name,
+              amount,
+              category.name,
+              day,
+              expense.note,
+            )}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === "delete" && remove()
+            }
+            onPress={() =>
+              swiping ||
+              router.navigate(routes.expenseForm(expense.eventId, expense.id))
+            }
+            style={[list.row, !first && list.divided]}
+          >
+            <CategoryTile category={category} />
+            <Pile fill gap="hair">
+              <Text type="strong" numberOfLines={1}>
+                {expense.name}
+              </Text>
+              <Text type="caption" tone="muted" numberOfLines={1}>
+                {dotted(category.name, day, expense.note)}
+              </Text>
+            </Pile>
+            <Figure type="strong" style={styles.amount}>
+              {amount}
+            </Figure>
+          </Tappable>
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  first: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  amount: { maxWidth: "42%" },
+});

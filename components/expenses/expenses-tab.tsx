@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { useOpenEvent } from "@/components/event-detail/event-context";
+import { FilterControl } from "@/components/filter/filter-control";
+import { Notice } from "@/components/ui/notice";
+import { useHeight } from "@/components/ui/use-height";
+import { routes } from "@/hooks/routes";
+import { useMoney } from "@/hooks/use-overview";
+import { useServices } from "@/hooks/use-services";
+import type { Spending } from "@/hooks/use-spending";
+import { sumOf } from "@/libs/totals";
+import { applyFilter, countFilters, NO_FILTER } from "@/libs/view/filter";
+import { ExpenseList } from "./expense-list";
+import { PinnedToolbar } from "./pinned-toolbar";
+import { SortControl } from "./sort-control";
+
+export function ExpensesTab({
+  expenses,
+  view,
+  changeView,
+}: Spending): ReactNode {
+  const { event, collapse } = useOpenEvent();
+  const { sort } = useServices();
+  const money = useMoney();
+  const [toolbarHeight, onToolbarLayout] = useHeight(52);
+
+  const { sortField, sortDir, filter } = view;
+  const sorted = useMemo(
+    () => sort(expenses, { sortField, sortDir }),
+    [sort, expenses, sortField, sortDir],
+  );
+  const shown = useMemo(() => applyFilter(sorted, filter), [sorted, filter]);
+  const filterCount = countFilters(filter);
+  const clearFilters = (): void => changeView({ filter: NO_FILTER });
+  const hasAny = expenses.length > 0;
+
+  return (
+    <>
+      {hasAny && (
+        <PinnedToolbar
+          onLayout={onToolbarLayout}
+          left={
+            <SortControl
+              sort={view}
+              brief={filterCount > 0}
+              onChange={changeView}
+            />
+          }
+          right={
+            <FilterControl
+              count={filterCount}
+              subtotal={money.format(sumOf(shown))}
+              onOpen={() => router.navigate(routes.filter(event.id))}
+              onClear={clearFilters}
+            />
+          }
+        />
+      )}
+      <ExpenseList
+        expenses={shown}
+        view={view}
+        paddingTop={collapse.inset + (hasAny ? toolbarHeight : 0)}
+        empty={
+          hasAny ? (
+            <Notice
+              icon="search"
+              title="No matches"
+              detail="No expense fits all of your filters."
+              action={{ label: "Clear filters", onPress: clearFilters }}
+            />
+          ) : (
+            <Notice
+              icon="shopping-bag"
+              title="No expenses yet"
+              detail="Tap + to log the first one."
+            />
+          )
+        }
+      />
+    </>
+  );
+}

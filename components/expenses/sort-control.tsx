@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Chip } from "@/components/ui/chip";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list";
+import { Sheet } from "@/components/ui/overlay";
+import type { Sort } from "@/libs/view/sort";
+
+type Choice = {
+  name: string;
+  icon: IconName;
+  orders: Record<Sort["sortDir"], string>;
+};
+
+const FIELDS: Record<Sort["sortField"], Choice> = {
+  date: {
+    name: "Date",
+    icon: "calendar",
+    orders: { desc: "newest first", asc: "oldest first" },
+  },
+  name: {
+    name: "Name",
+    icon: "type",
+    orders: { asc: "A to Z", desc: "Z to A" },
+  },
+  amount: {
+    name: "Amount",
+    icon: "bar-chart",
+    orders: { desc: "highest first", asc: "lowest first" },
+  },
+};
+
+const SORTS = Object.entries(FIELDS).flatMap(([sortField, { orders }]) =>
+  Object.keys(orders).map((sortDir) => ({ sortField, sortDir }) as Sort),
+);
+
+function nameOf({ sortField, sortDir }: Sort): string {
+  return `${FIELDS[sortField].name}, ${FIELDS[sortField].orders[sortDir]}`;
+}
+
+type Props = {
+  sort: Sort;
+  /** Names the field alone, to leave room for the filter's subtotal. */
+  brief: boolean;
+  onChange(sort: Sort): void;
+};
+
+export function SortControl({ sort, brief, onChange }: Props): ReactNode {
+  const [open, setOpen] = useState(false);
+  const current = nameOf(sort);
+
+  function choose(next: Sort): void {
+    setOpen(false);
+    onChange(next);
+  }
+
+  return (
+    <>
+      <Chip
+        onPage
+        icon={sort.sortDir === "asc" ? "arrow-up" : "arrow-down"}
+        label={brief ? FIELDS[sort.sortField].name : current}
+        aria-label={`Sort: ${current}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Sort by" onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label="Order">
+            {SORTS.map((option) => {
+              const label = nameOf(option);
+              const chosen = label === current;
+              return (
+                <ListRow
+                  key={label}
+                  role="radio"
+                  aria-checked={chosen}
+                  icon={FIELDS[option.sortField].icon}
+                  label={label}
+                  trail={chosen && <Icon name="check" tone="accent" />}
+                  onPress={() => choose(option)}
+                />
+              );
+            })}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { layout, Pile, Row } from "@/components/ui/layout";
+import { Tappable } from "@/components/ui/tappable";
+import { Text } from "@/components/ui/text";
+import { usePalette } from "@/components/ui/theme";
+import { RADIUS, type Tone } from "@/components/ui/tokens";
+
+type Props = {
+  disabled: boolean;
+  keyTone: Tone;
+  onDigit(digit: string): void;
+  onDelete(): void;
+};
+
+export function NumberPad({
+  disabled,
+  keyTone,
+  onDigit,
+  onDelete,
+}: Props): ReactNode {
+  const backgroundColor = usePalette()[keyTone];
+  // Smaller keys let the whole pad show on a short phone.
+  const size = useWindowDimensions().height < 700 ? 60 : 78;
+  const key = [layout.centred, styles.key, { width: size, height: size }];
+
+  const digitKey = (digit: string): ReactNode => (
+    <Tappable
+      key={digit}
+      disabled={disabled}
+      onPress={() => onDigit(digit)}
+      style={[key, { backgroundColor }]}
+    >
+      <Text type="key" maxFontSizeMultiplier={1.4}>
+        {digit}
+      </Text>
+    </Tappable>
+  );
+
+  return (
+    <Pile gap="md">
+      {["123", "456", "789"].map((digits) => (
+        <Row key={digits} gap="xl">
+          {[...digits].map(digitKey)}
+        </Row>
+      ))}
+      <Row gap="xl">
+        <View style={key} />
+        {digitKey("0")}
+        <Tappable
+          aria-label="Delete digit"
+          disabled={disabled}
+          onPress={onDelete}
+          style={key}
+        >
+          <Icon name="delete" size={24} />
+        </Tappable>
+      </Row>
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({ key: { borderRadius: RADIUS.pill } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useVoiceOver } from "@/components/ui/announcement";
+import { Text } from "@/components/ui/text";
+import { usePinCheck } from "@/hooks/use-pin-check";
+import { counted } from "@/libs/text";
+import { PinEntry, PinWarning, type PinEntryProps } from "./pin-entry";
+
+type Props = Omit<PinEntryProps, "onEnter" | "status" | "disabled"> & {
+  onPass(): Promise<void> | void;
+};
+
+/** Asks for the current PIN. Wrong entries count toward one lockout, wherever they are made. */
+export function PinChallenge({ onPass, ...entry }: Props): ReactNode {
+  const { attempt, attemptsLeft, secondsLeft } = usePinCheck();
+  const lockedOut = secondsLeft > 0;
+  // Spoken once, and not at every tick.
+  useVoiceOver(lockedOut ? "Too many attempts" : "");
+
+  async function check(pin: string): Promise<boolean> {
+    const right = await attempt(pin);
+    if (right) await onPass();
+    return right;
+  }
+
+  const status = lockedOut ? (
+    <Text role="timer" type="chip" tone="danger" centred>
+      Too many attempts. Try again in {secondsLeft} s
+    </Text>
+  ) : (
+    attemptsLeft !== null && (
+      <PinWarning>{`Wrong PIN. ${counted(attemptsLeft, "attempt")} left`}</PinWarning>
+    )
+  );
+
+  return (
+    <PinEntry {...entry} status={status} disabled={lockedOut} onEnter={check} />
+  );
+}

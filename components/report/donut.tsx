@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { Figure } from "@/components/ui/figure";
+import { layout, Pile } from "@/components/ui/layout";
+import { usePalette } from "@/components/ui/theme";
+import { SPACE } from "@/components/ui/tokens";
+import type { Slice } from "@/libs/breakdown";
+import { arcPath, arcsOf, DONUT } from "@/libs/donut";
+
+/** The legend beside it gives a screen reader each slice's figures. */
+export function Donut({
+  slices,
+  total,
+}: {
+  slices: Slice[];
+  total: string;
+}): ReactNode {
+  const emptyRing = {
+    key: "empty",
+    colour: usePalette().separator,
+    path: arcPath(0, 1),
+  };
+  const arcs = slices.length > 0 ? arcsOf(slices) : [emptyRing];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Spending by category. Total spent ${total}`}
+      style={[layout.centred, styles.chart]}
+    >
+      <Svg width={DONUT.size} height={DONUT.size}>
+        {arcs.map(({ key, colour, path }) => (
+          <Path
+            key={key}
+            d={path}
+            fill="none"
+            stroke={colour}
+            strokeWidth={DONUT.thickness}
+          />
+        ))}
+      </Svg>
+      <Pile gap="hair" style={[layout.centred, styles.hole]}>
+        <Figure type="caption" tone="muted">
+          Total spent
+        </Figure>
+        <Figure type="title">{total}</Figure>
+      </Pile>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingVertical: SPACE.lg },
+  hole: {
+    position: "absolute",
+    width: DONUT.size - DONUT.thickness * 2 - SPACE.xl,
+  },
+});

@@ -1,0 +1,62 @@
+import { useTabTrigger } from "expo-router/ui";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import { useOpenEvent } from "@/components/event-detail/event-context";
+import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
+import { Group } from "@/components/ui/list";
+import { useListPadding } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { SPACE } from "@/components/ui/tokens";
+import { useLabelOf, useMoney } from "@/hooks/use-overview";
+import type { Spending } from "@/hooks/use-spending";
+import { slicesOf } from "@/libs/breakdown";
+import { choiceOf, NO_FILTER } from "@/libs/view/filter";
+import { Donut } from "./donut";
+import { LegendRow } from "./legend-row";
+
+/** Always covers the whole event, whatever the filter. */
+export function ReportTab({ expenses, changeView }: Spending): ReactNode {
+  const { event, collapse } = useOpenEvent();
+  const { switchTab } = useTabTrigger({ name: "Expenses" });
+  const money = useMoney();
+  const labelOf = useLabelOf();
+  const slices = useMemo(
+    () => slicesOf(expenses, labelOf),
+    [expenses, labelOf],
+  );
+
+  function showExpenses(categoryId: string | null): void {
+    changeView({ filter: { ...NO_FILTER, ...choiceOf([categoryId]) } });
+    switchTab("Expenses", {});
+  }
+
+  return (
+    <Animated.ScrollView
+      onScroll={useCollapseOnScroll(collapse)}
+      contentContainerStyle={[
+        useListPadding(),
+        { paddingTop: collapse.inset + SPACE.xs },
+      ]}
+    >
+      <Group>
+        <Donut slices={slices} total={money.format(event.spentMinor)} />
+        {slices.map((slice) => (
+          <LegendRow
+            key={slice.category.name}
+            slice={slice}
+            money={money}
+            onPress={() => showExpenses(slice.category.id)}
+          />
+        ))}
+        {slices.length === 0 && (
+          <Text tone="muted" centred style={styles.empty}>
+            Add an expense to fill the chart.
+          </Text>
+        )}
+      </Group>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: SPACE.lg } });
