@@ -1,0 +1,12 @@
+import { getLocales } from "expo-localization";
+import type { Locale } from "@/libs/ports";
+
+export function phoneLocale(): Locale {
+  const [{ languageTag, decimalSeparator, digitGroupingSeparator }] =
+    getLocales();
+  return {
+    tag: languageTag,
+    decimalMark: decimalSeparator,
+    groupingMark: digitGroupingSeparator,
+  };
+}

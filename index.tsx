@@ -1,0 +1,28 @@
+import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
+import { appSwitcher } from "@/device/app-switcher";
+import { clock, newId, preferences } from "@/device/basics";
+import { storageIn } from "@/device/database";
+import { DayPicker } from "@/device/day-picker";
+import { files } from "@/device/files";
+import { hasher } from "@/device/hasher";
+import { phoneLocale } from "@/device/locale";
+import { Root, type Services } from "./root";
+
+const services: Services = {
+  openStorage: storageIn("bunting.db"),
+  locale: phoneLocale(),
+  preferences,
+  clock,
+  newId,
+  hasher,
+  files,
+  appSwitcher,
+  DayPicker,
+};
+
+function Bunting(): ReactNode {
+  return <Root services={services} />;
+}
+
+registerRootComponent(Bunting);
