@@ -20,6 +20,8 @@ const PRAGMAS = [
   // Three of the longest expenses fit on a page, which keeps a full database under the file limit.
   "page_size = 8192",
   "cache_size = -16000",
+  // Still the rollback journal, without making and deleting a file for each write.
+  "journal_mode = TRUNCATE",
   "secure_delete = ON",
   "temp_store = MEMORY",
 ];

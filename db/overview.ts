@@ -52,10 +52,16 @@ async function selectCategoryUse(orm: Orm): Promise<Record<string, number>> {
 }
 
 export async function selectOverview(orm: Orm): Promise<Overview> {
+  const parts = await Promise.all([
+    selectSettings(orm),
+    selectEventSummaries(orm),
+    selectRows(orm, categories),
+    selectCategoryUse(orm),
+  ]);
   return {
-    settings: await selectSettings(orm),
-    events: await selectEventSummaries(orm),
-    categories: await selectRows(orm, categories),
-    categoryUse: await selectCategoryUse(orm),
+    settings: parts[0],
+    events: parts[1],
+    categories: parts[2],
+    categoryUse: parts[3],
   };
 }

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { BrowserDayPicker } from "./browser-day-picker";
 import { browserFiles } from "./browser-files";
 import { browserHasher } from "./browser-hasher";
+import "./covered-screens.css";
 import { OneTab } from "./one-tab";
 import { sampleStorage } from "./sample-storage";
 

@@ -1,12 +1,11 @@
 import {
-  useMutation,
+  MutationObserver,
   useQueryClient,
   type QueryClient,
 } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
-import { useCallback } from "react";
 import { toast } from "sonner-native";
-import { expensesAfter } from "@/libs/changes";
+import { eventExpensesAfter } from "@/libs/changes";
 import type { OnProgress } from "@/libs/progress";
 import type { Expense } from "@/libs/records";
 import type { Changes } from "@/libs/repository";
@@ -20,13 +19,12 @@ function patchExpenseLists(cache: QueryClient, changes: Changes): void {
   for (const [queryKey, expenses] of cache.getQueriesData<Expense[]>({
     queryKey: cacheKeys.expenseLists,
   })) {
-    if (!expenses) continue;
-    const belongs = ({ eventId }: Expense): boolean =>
-      eventId === queryKey.at(-1);
-    cache.setQueryData(
-      queryKey,
-      expensesAfter(expenses, changes).filter(belongs),
-    );
+    const eventId = String(queryKey.at(-1));
+    if (expenses)
+      cache.setQueryData(
+        queryKey,
+        eventExpensesAfter(eventId, expenses, changes),
+      );
   }
 }
 
@@ -69,10 +67,10 @@ export function useCommit(): (
     patchExpenseLists(cache, changes);
   }
 
-  const { mutateAsync } = useMutation({
-    mutationFn: (write: Parameters<typeof repository.write>) =>
-      repository.write(...write),
-    onSuccess: (_, [changes]) => refresh(changes),
-  });
-  return useCallback((...write) => mutateAsync(write), [mutateAsync]);
+  // Not `useMutation`, which would render the caller again while the write is under way.
+  return (changes, onProgress) =>
+    new MutationObserver(cache, {
+      mutationFn: () => repository.write(changes, onProgress),
+      onSuccess: () => refresh(changes),
+    }).mutate();
 }

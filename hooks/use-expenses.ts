@@ -4,11 +4,14 @@ import {
   type FetchQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useCallback, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import type { Expense } from "@/libs/records";
-import type { Repository } from "@/libs/repository";
+import type { EventSummary, Repository } from "@/libs/repository";
 import { cacheKeys } from "./cache-keys";
 import { useServices } from "./use-services";
+
+/** Fewer expenses than this are read within a frame or two. */
+const LONG_LIST = 500;
 
 /** How far back into other events the name suggestions look. */
 const LATEST_FOR_SUGGESTIONS = 1_000;
@@ -29,14 +32,14 @@ export function useExpenses(eventId: string): UseQueryResult<Expense[]> {
   return useQuery(expensesQuery(useServices().repository, eventId));
 }
 
-/** Starts reading an event's expenses before its screen asks for them. */
-export function usePreloadExpenses(): (eventId: string) => void {
+/** Reads a long list ahead, so that it is ready when its event is opened. */
+export function useReadAhead({ id, expenseCount }: EventSummary): void {
   const { repository } = useServices();
   const cache = useQueryClient();
-  return useCallback(
-    (eventId) => void cache.prefetchQuery(expensesQuery(repository, eventId)),
-    [cache, repository],
-  );
+  const isLong = expenseCount >= LONG_LIST;
+  useEffect(() => {
+    if (isLong) void cache.prefetchQuery(expensesQuery(repository, id));
+  }, [isLong, id, cache, repository]);
 }
 
 /** An event's own expenses, and the latest of every other event. */

@@ -69,12 +69,13 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
   const [pristine, setPristine] = useState(initial);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const task = useTask();
-  const { values, submitCount, setValues, resetForm, submitForm } =
+  const { values, errors, setValues, resetForm, validateForm } =
     useFormik<Input>({
       initialValues: useResumedInput<Input>(href) ?? pristine,
       validate: (typed) => faultsIn(typed, rules),
-      validateOnChange: false,
-      onSubmit: async (typed) => rules.parse(typed),
+      validateOnMount: eager,
+      // A form can have two ways to save, so each goes through `submit`.
+      onSubmit() {},
     });
 
   const dirty = Object.keys(values).some(
@@ -83,18 +84,23 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
   const leaving = useLeaveForm(dirty);
   useKeepOnLock(dirty ? { href, title, values } : null);
 
-  // Derived and not stored, so that a message goes with the keystroke that mends it.
-  const errors = eager || submitCount > 0 ? faultsIn(values, rules) : {};
-  const set = (change: Partial<Input>): void =>
-    void setValues((current) => ({ ...current, ...change }));
+  const errorOf = (name: string): string | undefined =>
+    errors[name] as string | undefined;
   const focus = (name: string): void => inputs.get(name)?.focus();
+
+  function set(change: Partial<Input>): void {
+    // Once a message shows, it goes with the keystroke that mends it.
+    const revalidate = eager || Object.keys(errors).length > 0;
+    void setValues((current) => ({ ...current, ...change }), revalidate);
+  }
 
   function submit(save: Save<Fields>): void {
     task.run(async () => {
-      const fields: Fields | undefined = await submitForm();
-      if (fields) return save(fields);
+      const parsed = rules.safeParse(values);
+      if (parsed.success) return save(parsed.data);
       haptics.refuse();
-      focus(Object.keys(faultsIn(values, rules))[0] ?? "");
+      const [firstBad = ""] = Object.keys(await validateForm());
+      focus(firstBad);
     });
   }
 
@@ -106,14 +112,14 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
     failure: task.failure,
     set,
     focus,
-    errorOf: (name) => errors[name],
+    errorOf,
     reset(next) {
       setPristine(next);
       resetForm({ values: next });
     },
     field: (name) => ({
       value: String(values[name] ?? ""),
-      error: errors[name],
+      error: errorOf(name),
       onChangeText: (text) => set({ [name]: text } as Partial<Input>),
       ref: (input) => void inputs.set(name, input),
     }),

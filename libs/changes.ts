@@ -71,26 +71,25 @@ export function undoingOf(
   };
 }
 
-/** The expenses that a write leaves, so that a loaded list need not be read again. */
-export function expensesAfter(
+/** What a write leaves of one event's expenses, so that a loaded list need not be read again. */
+export function eventExpensesAfter(
+  eventId: string,
   expenses: readonly Expense[],
-  { clear, remove, put }: Changes,
+  { clear, remove = {}, put = {} }: Changes,
 ): Expense[] {
-  const written = put?.expenses ?? [];
-  if (clear) return written;
-
+  const written = put.expenses ?? [];
   const replaced = new Set([
-    ...(remove?.expenses ?? []),
+    ...(remove.expenses ?? []),
     ...written.map(({ id }) => id),
   ]);
-  const lostEvents = new Set(remove?.events);
-  const lostCategories = new Set<string | null>(remove?.categories);
-  return expenses
-    .filter(({ id, eventId }) => !replaced.has(id) && !lostEvents.has(eventId))
+  const emptied = clear || remove.events?.includes(eventId);
+
+  return (emptied ? [] : expenses)
+    .filter(({ id }) => !replaced.has(id))
     .map((expense) =>
-      lostCategories.has(expense.categoryId)
+      remove.categories?.includes(expense.categoryId ?? "")
         ? { ...expense, categoryId: null }
         : expense,
     )
-    .concat(written);
+    .concat(written.filter((expense) => expense.eventId === eventId));
 }

@@ -6,10 +6,10 @@ import {
   PinGroup,
 } from "@/components/settings/settings-groups";
 import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
-import { useTask } from "@/hooks/use-task";
+import { useLongTask } from "@/hooks/use-task";
 
 export default function SettingsRoute(): ReactNode {
-  const backupTask = useTask();
+  const backupTask = useLongTask();
   return (
     <Screen>
       <ScreenHeader title="Settings" />

@@ -12,10 +12,10 @@ import { stagedImportAtom } from "@/hooks/atoms";
 import { routes } from "@/hooks/routes";
 import { useExports } from "@/hooks/use-exports";
 import { useDropImportOnLeave, useStageImport } from "@/hooks/use-stage-import";
-import type { Task } from "@/hooks/use-task";
+import type { LongTask } from "@/hooks/use-task";
 
 /** The three rows share one task, so only one of them runs at a time. */
-export function BackupGroup({ task }: { task: Task }): ReactNode {
+export function BackupGroup({ task }: { task: LongTask }): ReactNode {
   const share = useExports();
   const stage = useStageImport();
   const navigation = useNavigation();
@@ -49,7 +49,7 @@ export function BackupGroup({ task }: { task: Task }): ReactNode {
 }
 
 /** The progress or failure of those rows, at the foot of the screen however far it is scrolled. */
-export function BackupStatus({ task }: { task: Task }): ReactNode {
+export function BackupStatus({ task }: { task: LongTask }): ReactNode {
   const staged = useAtomValue(stagedImportAtom);
   const marginBottom = useSafeAreaInsets().bottom;
   useDropImportOnLeave("refused");

@@ -11,7 +11,7 @@ import { useCommit } from "@/hooks/use-commit";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useChooseForImport, useImportPlans } from "@/hooks/use-import-plans";
 import { useMoney } from "@/hooks/use-overview";
-import { useTask } from "@/hooks/use-task";
+import { useLongTask } from "@/hooks/use-task";
 import { describeResult } from "@/libs/backup/describe";
 import { symbolsClash } from "@/libs/backup/plan";
 import { toggled } from "@/libs/collections";
@@ -36,7 +36,7 @@ export function ImportPreview({
   const setStaged = useSetAtom(stagedImportAtom);
   const commit = useCommit();
   const goBack = useGoBack();
-  const task = useTask();
+  const task = useLongTask();
 
   const busy = task.progress !== null;
   const clash =

@@ -1,7 +1,6 @@
-import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
+import { TabList, Tabs, TabSlot, TabTrigger } from "expo-router/ui";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { layout } from "@/components/ui/layout";
+import { StyleSheet } from "react-native";
 import { routes } from "@/hooks/routes";
 import type { EventSummary } from "@/libs/repository";
 import { OpenEventContext } from "./event-context";
@@ -10,25 +9,28 @@ import { useCollapse } from "./use-collapse";
 
 export function EventTabs({ event }: { event: EventSummary }): ReactNode {
   const collapse = useCollapse();
-  const { NavigationContent } = useTabsWithTriggers({
-    backBehavior: "none",
-    triggers: [
-      { type: "internal", name: "Expenses", href: routes.event(event.id) },
-      { type: "internal", name: "Report", href: routes.report(event.id) },
-    ],
-  });
-
   return (
     <OpenEventContext value={{ event, collapse }}>
-      <NavigationContent>
-        <View style={layout.fill}>
-          <PinnedSummary />
-          <TabSlot style={styles.slot} />
-        </View>
-      </NavigationContent>
+      <Tabs options={{ backBehavior: "none" }}>
+        {/* Declares the tabs. The summary draws their bar. */}
+        <TabList style={styles.unseen}>
+          <TabTrigger name="Expenses" href={routes.event(event.id)} />
+          <TabTrigger name="Report" href={routes.report(event.id)} />
+        </TabList>
+        <PinnedSummary />
+        <TabSlot
+          style={styles.slot}
+          detachInactiveScreens={false}
+          // Unmounted and not hidden: a hidden list measures its rows as empty, and mounts them all.
+          renderFn={(tab, { isFocused }) => (isFocused ? tab.render() : null)}
+        />
+      </Tabs>
     </OpenEventContext>
   );
 }
 
-// Left to grow, the slot would make the list mount every row.
-const styles = StyleSheet.create({ slot: { flex: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  unseen: { display: "none" },
+  // Left to grow with its list, the slot would make that list mount every row.
+  slot: { flex: 1, flexShrink: 1 },
+});

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list";
 import { Sheet } from "@/components/ui/overlay";
 import { JobProgress } from "@/components/ui/progress-bar";
 import { useExports } from "@/hooks/use-exports";
-import { useTask } from "@/hooks/use-task";
+import { useLongTask } from "@/hooks/use-task";
 import type { BudgetEvent } from "@/libs/records";
 
 const WAYS = [
@@ -37,7 +37,7 @@ export function ShareSheet({
   onClose(): void;
 }): ReactNode {
   const share = useExports();
-  const task = useTask();
+  const task = useLongTask();
 
   return (
     <Sheet title="Share event" onClose={onClose}>

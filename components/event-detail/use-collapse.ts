@@ -1,7 +1,7 @@
-import { useIsFocused } from "expo-router";
+import { useLayoutEffect } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import {
-  useAnimatedReaction,
+  clamp,
   useAnimatedScrollHandler,
   useSharedValue,
   type ScrollHandlerProcessed,
@@ -39,22 +39,13 @@ export function useCollapse(): Collapse {
   };
 }
 
-/** The scroll handler for a tab's list. The card follows whichever tab is showing. */
+/** The scroll handler for a tab's list, which starts at its top with the card open. */
 export function useCollapseOnScroll({
   shrunk,
   range,
 }: Collapse): ScrollHandlerProcessed {
-  const scrolled = useSharedValue(0);
-  const showing = useIsFocused();
-
-  useAnimatedReaction(
-    () => Math.min(Math.max(scrolled.get(), 0), range),
-    (distance) => {
-      if (showing) shrunk.set(distance);
-    },
-    [showing, range],
-  );
+  useLayoutEffect(() => shrunk.set(0), [shrunk]);
   return useAnimatedScrollHandler(({ contentOffset }) =>
-    scrolled.set(contentOffset.y),
+    shrunk.set(clamp(contentOffset.y, 0, range)),
   );
 }

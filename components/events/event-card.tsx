@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { routes } from "@/hooks/routes";
-import { usePreloadExpenses } from "@/hooks/use-expenses";
+import { useReadAhead } from "@/hooks/use-expenses";
 import { useMoney } from "@/hooks/use-overview";
 import { useServices } from "@/hooks/use-services";
 import { typeAndDate } from "@/libs/event-types";
@@ -34,7 +34,7 @@ export const EventCard = memo(function EventCard({
   event: EventSummary;
 }): ReactNode {
   const money = useMoney();
-  const preload = usePreloadExpenses();
+  useReadAhead(event);
   const about = typeAndDate(event, useServices().dayNames);
   const balance = balanceOf(event);
   const used = usedLabel(balance);
@@ -51,7 +51,7 @@ export const EventCard = memo(function EventCard({
         `Spent ${spent}`,
         budget && `Budget ${budget}`,
       )}
-      onPressIn={() => preload(event.id)}
+
       onPress={() => router.navigate(routes.event(event.id))}
       style={useStyles().card}
     >

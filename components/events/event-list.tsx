@@ -4,7 +4,6 @@ import { useEffect, useRef, type ReactNode } from "react";
 import { Notice } from "@/components/ui/notice";
 import { ScreenBody, useListPadding } from "@/components/ui/screen";
 import { routes } from "@/hooks/routes";
-import { usePreloadExpenses } from "@/hooks/use-expenses";
 import { useEvents } from "@/hooks/use-overview";
 import type { EventSummary } from "@/libs/repository";
 import { EventCard } from "./event-card";
@@ -13,16 +12,14 @@ import { ResumeOffers } from "./resume-offers";
 export function EventList(): ReactNode {
   const events = useEvents();
   const padding = useListPadding();
-  const preload = usePreloadExpenses();
   const list = useRef<FlashListRef<EventSummary>>(null);
   const offers = useIsFocused() ? <ResumeOffers /> : null;
 
-  // The event last used is the one most likely to be opened next.
+  // An event that is added or used moves to the top, and the list follows it.
   const latestId = events[0]?.id;
   useEffect(() => {
-    if (latestId) preload(latestId);
     list.current?.scrollToTop();
-  }, [latestId, preload]);
+  }, [latestId]);
 
   if (events.length === 0) {
     return (

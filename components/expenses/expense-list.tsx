@@ -34,6 +34,9 @@ import { useDeleteExpense } from "./use-delete-expense";
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
 
+/** How far past the screen rows are mounted. */
+const DRAW_DISTANCE = 200;
+
 const keyOf = (item: ListItem): string =>
   isExpense(item) ? item.id : item.day;
 const kindOf = (item: ListItem): string =>
@@ -110,6 +113,7 @@ export function ExpenseList({
       keyExtractor={keyOf}
       getItemType={kindOf}
       onScroll={onScroll}
+      drawDistance={DRAW_DISTANCE}
       ListEmptyComponent={empty}
       contentContainerStyle={{ ...useListPadding(), paddingTop }}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -6,9 +6,5 @@ export function useHeight(
   usual: number,
 ): [number, (event: LayoutChangeEvent) => void] {
   const [height, setHeight] = useState(usual);
-  // A browser measures a screen that another covers as empty.
-  return [
-    height,
-    ({ nativeEvent }) => setHeight(nativeEvent.layout.height || height),
-  ];
+  return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
 }

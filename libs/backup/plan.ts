@@ -1,4 +1,3 @@
-import { expensesAfter } from "../changes";
 import { byId } from "../collections";
 import { AppError, type Explanation } from "../errors";
 import { MAX_EXPENSES } from "../limits";
@@ -114,7 +113,9 @@ export function planMerge(
     return put[kind].filter(({ id }) => known.has(id)).length;
   });
 
-  const merged = expensesAfter(device.expenses, changes);
+  const survivors = byId([...device.expenses, ...put.expenses]);
+  for (const id of remove.expenses) survivors.delete(id);
+  const merged = [...survivors.values()];
   const before = sumsBy("eventId", device.expenses);
   const after = sumsBy("eventId", merged);
   const myEvents = byId(device.events);
