@@ -8,6 +8,7 @@ import { BrowserDayPicker } from "./browser-day-picker";
 import { browserFiles } from "./browser-files";
 import { browserHasher } from "./browser-hasher";
 import "./covered-screens.css";
+import "./offline-favicon";
 import { OneTab } from "./one-tab";
 import { sampleStorage } from "./sample-storage";
 

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { createStore } from "jotai";
 import { firstLaunch } from "@/libs/changes";
 import { createDayNames } from "@/libs/days";
@@ -14,6 +14,9 @@ export type Launched = {
   cache: QueryClient;
   store: ReturnType<typeof createStore>;
 };
+
+// By default screens hear of new data after a timer, which shows the old balance for a frame.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 function createCache(): QueryClient {
   return new QueryClient({

@@ -63,7 +63,8 @@ export function useCommit(): (
       await pruneViewPrefs(preferences, changes).catch(() => {});
       await cache.refetchQueries({ queryKey: cacheKeys.allViewPrefs });
     }
-    await cache.refetchQueries({ queryKey: cacheKeys.overview });
+    // Set together, so that the totals and the rows change in one render.
+    cache.setQueryData(cacheKeys.overview, await repository.overview());
     patchExpenseLists(cache, changes);
   }
 

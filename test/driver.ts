@@ -104,6 +104,13 @@ export function drive(page) {
       await button("Change PIN").waitFor();
     },
 
+    async erase(opener) {
+      await tap(opener);
+      await fill({ "Type ERASE to confirm": "ERASE" });
+      await this.confirm("Erase all data");
+      await heading("No events yet").waitFor();
+    },
+
     async download(buttonName) {
       const [download] = await Promise.all([
         page.waitForEvent("download"),

@@ -2,7 +2,7 @@ import initSqlJs from "sql.js/dist/sql-wasm.js";
 import { sqliteStorage } from "@/db/open-storage";
 import { aFirstLaunch } from "./builders";
 
-const sqlJs = initSqlJs();
+export const sqlJs = initSqlJs();
 
 /** A connection to real SQLite, in memory. */
 export async function connect(bytes?) {

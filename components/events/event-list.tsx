@@ -32,7 +32,6 @@ export function EventList(): ReactNode {
             label: "Create event",
             onPress: () => router.navigate(routes.eventForm()),
           }}
-          style={padding}
         />
       </ScreenBody>
     );

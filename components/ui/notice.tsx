@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Explanation } from "@/libs/errors";
 import { Button } from "./button";
 import { IconTile, type IconName } from "./icon";
@@ -12,19 +12,12 @@ type Props = Explanation & {
   /** Takes the place of the app's mark. */
   icon?: IconName;
   action?: { label: string; onPress(): void };
-  style?: ViewStyle;
 };
 
 /** An empty, error or not-found state, which says what to do next. */
-export function Notice({
-  title,
-  detail,
-  icon,
-  action,
-  style,
-}: Props): ReactNode {
+export function Notice({ title, detail, icon, action }: Props): ReactNode {
   return (
-    <Pile gap="gutter" style={[layout.centred, styles.notice, style]}>
+    <Pile gap="gutter" style={[layout.centred, styles.notice]}>
       {icon ? <IconTile name={icon} size={SIZE.fab} /> : <Mark />}
       <Pile style={styles.words}>
         <Text role="heading" type="title" centred>

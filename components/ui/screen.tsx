@@ -51,7 +51,7 @@ export function ScreenHeader({
   );
 }
 
-/** The padding that lets scrolling content end clear of the home bar and a floating button. */
+/** The padding that lets scrolling content end clear of the home bar, a floating button and a toast. */
 export function useListPadding(): ViewStyle {
   return {
     paddingHorizontal: SPACE.gutter,
@@ -60,9 +60,8 @@ export function useListPadding(): ViewStyle {
 }
 
 export function ScreenBody({ children }: Props): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   return (
-    <ScrollView contentContainerStyle={[styles.body, { paddingBottom }]}>
+    <ScrollView contentContainerStyle={[styles.body, useListPadding()]}>
       {children}
     </ScrollView>
   );
@@ -75,6 +74,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACE.lg,
     paddingTop: SPACE.sm,
-    paddingHorizontal: SPACE.gutter,
   },
 });

@@ -1,0 +1,108 @@
+import { altered } from "@/test/sqlite";
+import { asFile, expect, PIN, storedBytes, test, TWO_EVENTS } from "./fixtures";
+
+const HASH_OR_SALT = /[\da-f]{32}/;
+
+test("a .db file moves everything to another phone, without the PIN or deleted text", async ({
+  wedding: app,
+  other,
+}) => {
+  await app.tap(/^Flowers/, "Delete expense", "Back", "Settings");
+  await app.setPin(PIN);
+  const file = await app.download("Export .db");
+  expect(file.buffer.toString("latin1")).not.toMatch(/Flowers|bouquets/);
+  expect(file.buffer.toString("latin1")).not.toMatch(HASH_OR_SALT);
+
+  await other.createEvent("Old party", "5");
+  await other.tap("Back", "Settings");
+  await other.pickFile(file);
+  await expect(other.page.getByRole("radio")).toContainText([
+    "Removes the 1 event and 0 expenses",
+  ]);
+  await other.tap("Confirm import", "Back");
+  await expect(other.button(/, Spent /)).toContainText([
+    "$470.00 remaining",
+    "Over by $20.00",
+  ]);
+  await expect(other.item("Old party")).toBeHidden();
+});
+
+test("a .db file is checked before anything changes", async ({
+  planned: app,
+}) => {
+  await app.tap("Settings");
+  const { buffer } = await app.download("Export .db");
+  const pick = (bytes) =>
+    app.pickFile({ name: "copy.db", buffer: Buffer.from(bytes) });
+
+  for (const [bytes, message] of [
+    [buffer.subarray(0, -1), "The file is incomplete"],
+    [Buffer.from(buffer).fill(7, 200), "Part of the file cannot be read"],
+    [
+      await altered(undefined, "CREATE TABLE notes (text)"),
+      "File is not a backup from this app",
+    ],
+    [
+      await altered(buffer, "UPDATE settings SET schemaVersion = 2"),
+      "Backup is from a newer version",
+    ],
+    [
+      await altered(buffer, "CREATE VIEW all_events AS SELECT * FROM events"),
+      "a view",
+    ],
+    [
+      await altered(
+        buffer,
+        "PRAGMA ignore_check_constraints=ON; UPDATE expenses SET amountMinor = 0",
+      ),
+      "(“Cake”), amountMinor",
+    ],
+  ]) {
+    await pick(bytes);
+    await expect(app.alert).toContainText(message);
+  }
+
+  await pick(await altered(buffer, "PRAGMA journal_mode=WAL"));
+  await expect(app.radio("Replace all data")).toContainText(
+    "Removes the 2 events and 5 expenses",
+  );
+  await app.tap("Confirm import", "Back");
+  await expect(app.item("Garden wedding")).toContainText("$390.00");
+});
+
+test("a merge across currencies waits for a symbol, and Cancel leaves nothing behind", async ({
+  planned: app,
+}) => {
+  const euros = asFile({ ...TWO_EVENTS, currencySymbol: "€" });
+  await app.tap("Settings");
+  await app.pickFile(euros);
+  await app.tap("Cancel", "Back");
+  await expect(app.item("Garden wedding")).toContainText("$390.00");
+  await expect(app.button("Resume")).toBeHidden();
+
+  await app.tap("Settings");
+  await app.pickFile(euros);
+  await expect(app.radio("Merge")).toBeChecked();
+  await expect(app.button("Confirm import")).toBeDisabled();
+  await app.radio("Use €").click();
+  await app.tap("Confirm import", "Back");
+  await expect(app.item("Garden wedding")).toContainText("€390.00");
+});
+
+test("Erase leaves no trace in the database file or the preferences", async ({
+  wedding: app,
+  page,
+}) => {
+  await app.sortBy("Name, A to Z");
+  await app.tap("Back", "Settings");
+  await app.setPin(PIN);
+  const traces = async () => {
+    const bytes = await storedBytes(page);
+    return [/Garden wedding/, /Flowers/, /viewprefs/, HASH_OR_SALT].filter(
+      (trace) => trace.test(bytes),
+    );
+  };
+  expect(await traces()).toHaveLength(4);
+  await app.erase("Erase all data");
+  expect(await traces()).toEqual([]);
+});
