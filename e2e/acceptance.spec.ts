@@ -174,7 +174,9 @@ test("11. Cascade delete", async ({ planned: app, page }) => {
 
   await app.item("Garden wedding").click();
   await app.sortBy("Name, A to Z");
-  await app.tap("Edit event", "Delete event");
+  await app.tap("Edit event");
+  await app.fill({ Note: "Called off" });
+  await app.tap("Delete event");
   await expect(app.dialog).toContainText("3 expenses");
   await app.confirm("Delete");
   await expect(app.item("Lisbon trip")).toBeVisible();

@@ -106,6 +106,8 @@ test("a short swipe does nothing, and each of several long ones can be undone", 
   await expect(app.item("Cake")).toBeInViewport({ ratio: 0.9 });
 
   await app.swipe("Flowers");
+  await app.tap("Undo", /^Flowers/, "Cancel");
+  await app.swipe("Flowers");
   await expect(app.button("Undo")).toHaveCount(1);
   await page.clock.fastForward(5_500);
   await expect(app.button("Undo")).toBeHidden();

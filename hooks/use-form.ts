@@ -38,7 +38,7 @@ export type Form<Input, Fields> = LeaveForm & {
   submit(save: Save<Fields>): void;
   submitAndLeave(save: Save<Fields>): void;
   /** For a write that does not use the input, such as a delete. */
-  leaveAfter(job: () => Promise<void>): void;
+  leaveAfter(job: () => Promise<void>, navigate?: () => void): void;
 };
 
 type Options<Input, Fields> = {
@@ -124,7 +124,8 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
       ref: (input) => void inputs.set(name, input),
     }),
     submit,
-    leaveAfter: (job) => task.run(() => job().then(() => leaving.leave())),
+    leaveAfter: (job, navigate) =>
+      task.run(() => job().then(() => leaving.leave(navigate))),
     submitAndLeave: (save) =>
       submit(async (fields) => {
         await save(fields);

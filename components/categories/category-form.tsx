@@ -31,10 +31,8 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
   const save = (fields: CategoryFields): Promise<void> =>
     commit({ put: { categories: [{ ...start, ...fields }] } });
 
-  async function remove(): Promise<void> {
-    await commit({ remove: { categories: [start.id] } });
-    form.leave();
-  }
+  const remove = (): void =>
+    form.leaveAfter(() => commit({ remove: { categories: [start.id] } }));
 
   const footer = category && (
     <DeleteButton

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { IconButton } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/screen";
+import { useSmallPhone } from "@/components/ui/use-small-phone";
 import { routes } from "@/hooks/routes";
 import { useServices } from "@/hooks/use-services";
 import { useToday } from "@/hooks/use-today";
@@ -13,6 +14,7 @@ import { ShareSheet } from "./share-sheet";
 
 export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {
   const { dayNames } = useServices();
+  const { narrow } = useSmallPhone();
   const today = useToday();
   const [sharing, setSharing] = useState(false);
 
@@ -21,7 +23,7 @@ export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {
       title={event.name}
       subtitle={dotted(
         typeAndDate(event, dayNames),
-        event.date && distanceTo(event.date, today),
+        !narrow && event.date && distanceTo(event.date, today),
       )}
     >
       <IconButton

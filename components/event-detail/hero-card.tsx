@@ -143,7 +143,7 @@ const useStyles = themed(({ hero, heroBadge, dangerTint, danger }) => ({
   },
   line: { flex: 1, paddingLeft: SPACE.lg, paddingRight: SPACE.md },
   badge: {
-    maxWidth: "45%",
+    maxWidth: "36%",
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,

@@ -33,6 +33,7 @@ export const EventCard = memo(function EventCard({
 }: {
   event: EventSummary;
 }): ReactNode {
+  const styles = useStyles();
   const money = useMoney();
   useReadAhead(event);
   const about = typeAndDate(event, useServices().dayNames);
@@ -53,7 +54,7 @@ export const EventCard = memo(function EventCard({
       )}
 
       onPress={() => router.navigate(routes.event(event.id))}
-      style={useStyles().card}
+      style={styles.card}
     >
       <Row gap="md">
         <IconTile name={EVENT_ICONS[event.type]} />
@@ -72,6 +73,7 @@ export const EventCard = memo(function EventCard({
           <Figure
             type={used ? "cardFigure" : "header"}
             tone={TONES[balance.standing]}
+            style={styles.headline}
           >
             {headline(balance, money)}
             {balance.standing === "within" && (
@@ -100,6 +102,7 @@ export const EventCard = memo(function EventCard({
 });
 
 const useStyles = themed(({ card }) => ({
+  headline: { flexGrow: 1, flexBasis: "65%" },
   card: {
     gap: SPACE.md,
     marginBottom: SPACE.md,

@@ -41,9 +41,11 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
       });
   }
 
-  async function remove(): Promise<void> {
-    await commit({ remove: { events: [id] } });
-    form.leave(() => router.dismissTo(routes.events));
+  function remove(): void {
+    form.leaveAfter(
+      () => commit({ remove: { events: [id] } }),
+      () => router.dismissTo(routes.events),
+    );
   }
 
   const footer = event && (

@@ -57,5 +57,5 @@ const useStyles = themed(({ field }) => ({
     borderColor: field,
     backgroundColor: field,
   },
-  name: { minWidth: 46 },
+  name: { minWidth: SIZE.touch, paddingHorizontal: 3, letterSpacing: -0.2 },
 }));

@@ -70,7 +70,7 @@ export const ExpenseRow = memo(function ExpenseRow({
               swiping ||
               router.navigate(routes.expenseForm(expense.eventId, expense.id))
             }
-            style={[list.row, !first && list.divided]}
+            style={[list.row, list.divided, first && styles.undivided]}
           >
             <CategoryTile category={category} />
             <Pile fill gap="hair">
@@ -101,5 +101,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
+  // Unseen and not absent: the list overlooks a reused row growing by one point.
+  undivided: { borderTopColor: "transparent" },
   amount: { maxWidth: "42%" },
 });

@@ -42,5 +42,5 @@ const useStyles = themed(({ page }) => ({
     paddingBottom: SPACE.sm,
     backgroundColor: page,
   },
-  right: { maxWidth: "66%" },
+  right: { maxWidth: "61%" },
 }));

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Calendar, DayInput } from "@/components/ui/day-input";
 import { Field } from "@/components/ui/field";
-import { Pile, Row } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
+import { SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/use-services";
 import type { Filter } from "@/libs/view/filter";
 
@@ -21,9 +23,9 @@ export function DateRangeField({ range, error, onChange }: Props): ReactNode {
 
   return (
     <Field label="Date range" error={error}>
-      <Row>
+      <Row wrap style={styles.ends}>
         {(["from", "to"] as const).map((end) => (
-          <Pile fill key={end}>
+          <View key={end} style={styles.end}>
             <DayInput
               label={LABELS[end]}
               text={range[end] && dayNames.plain(range[end])}
@@ -31,7 +33,7 @@ export function DateRangeField({ range, error, onChange }: Props): ReactNode {
               onPress={() => setPicking(picking === end ? null : end)}
               onClear={() => onChange({ [end]: null })}
             />
-          </Pile>
+          </View>
         ))}
       </Row>
       {picking && (
@@ -46,3 +48,9 @@ export function DateRangeField({ range, error, onChange }: Props): ReactNode {
     </Field>
   );
 }
+
+// Side by side while both dates fit, and otherwise one above the other.
+const styles = StyleSheet.create({
+  ends: { rowGap: SPACE.sm },
+  end: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+});

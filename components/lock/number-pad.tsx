@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { layout, Pile, Row } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/components/ui/theme";
 import { RADIUS, type Tone } from "@/components/ui/tokens";
+import { useSmallPhone } from "@/components/ui/use-small-phone";
 
 type Props = {
   disabled: boolean;
@@ -22,7 +23,7 @@ export function NumberPad({
 }: Props): ReactNode {
   const backgroundColor = usePalette()[keyTone];
   // Smaller keys let the whole pad show on a short phone.
-  const size = useWindowDimensions().height < 700 ? 60 : 78;
+  const size = useSmallPhone().short ? 60 : 78;
   const key = [layout.centred, styles.key, { width: size, height: size }];
 
   const digitKey = (digit: string): ReactNode => (

@@ -6,7 +6,7 @@ type Props = {
   label: string;
   name: string;
   consequence: string;
-  onDelete(): Promise<void>;
+  onDelete(): void;
 };
 
 export function DeleteButton({
@@ -15,24 +15,24 @@ export function DeleteButton({
   consequence,
   onDelete,
 }: Props): ReactNode {
-  // Held as it was asked: the counts in it change as soon as the delete is written.
-  const [message, setMessage] = useState<string | null>(null);
-  const close = (): void => setMessage(null);
+  const [asking, setAsking] = useState(false);
+
+  function confirm(): void {
+    // The dialog goes first, so that iOS is not asked to close two modals at once.
+    setAsking(false);
+    onDelete();
+  }
 
   return (
     <>
-      <Button
-        look="danger"
-        label={label}
-        onPress={() => setMessage(consequence)}
-      />
-      {message !== null && (
+      <Button look="danger" label={label} onPress={() => setAsking(true)} />
+      {asking && (
         <Confirmation
           title={`Delete “${name}”?`}
-          message={message}
+          message={consequence}
           confirmLabel="Delete"
-          onConfirm={() => onDelete().then(close)}
-          onCancel={close}
+          onConfirm={confirm}
+          onCancel={() => setAsking(false)}
         />
       )}
     </>

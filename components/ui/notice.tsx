@@ -7,6 +7,7 @@ import { layout, Pile } from "./layout";
 import { Mark } from "./mark";
 import { Text } from "./text";
 import { SIZE, SPACE } from "./tokens";
+import { useSmallPhone } from "./use-small-phone";
 
 type Props = Explanation & {
   /** Takes the place of the app's mark. */
@@ -16,9 +17,14 @@ type Props = Explanation & {
 
 /** An empty, error or not-found state, which says what to do next. */
 export function Notice({ title, detail, icon, action }: Props): ReactNode {
+  // On a short phone, the action matters more than the icon.
+  const { short } = useSmallPhone();
   return (
-    <Pile gap="gutter" style={[layout.centred, styles.notice]}>
-      {icon ? <IconTile name={icon} size={SIZE.fab} /> : <Mark />}
+    <Pile
+      gap="gutter"
+      style={[layout.centred, styles.notice, short && styles.tight]}
+    >
+      {icon ? !short && <IconTile name={icon} size={SIZE.fab} /> : <Mark />}
       <Pile style={styles.words}>
         <Text role="heading" type="title" centred>
           {title}
@@ -53,5 +59,6 @@ export function Unloaded({
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, paddingVertical: SPACE.xxl },
+  tight: { paddingVertical: SPACE.md },
   words: { width: "100%", maxWidth: 300 },
 });
