@@ -46,6 +46,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "import/order": [
         "error",
         {

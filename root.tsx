@@ -23,10 +23,11 @@ export function Root({ services }: { services: Services }): ReactNode {
   const ready = useAppFonts() && outcome !== null;
 
   useEffect(() => {
-    if (outcome === null)
+    if (outcome === null) {
       launch(services).then(setOutcome, (error) =>
         setOutcome({ failure: explain(error) }),
       );
+    }
   }, [outcome, services]);
 
   useEffect(() => {

@@ -22,8 +22,9 @@ export async function applyChanges(
 
   for (const kind of CHILDREN_FIRST) {
     if (clear) await orm.delete(RECORD_TABLES[kind]);
-    else if (remove[kind]?.length)
+    else if (remove[kind]?.length) {
       await deleteRows(orm, RECORD_TABLES[kind], remove[kind]);
+    }
   }
 
   const advance = trackProgress(countRecords(put), onProgress);

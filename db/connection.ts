@@ -50,8 +50,9 @@ export async function transact(
     await connection.query("COMMIT");
   } catch (error) {
     // On a full disk SQLite may have rolled back already. The first error is the one to report.
-    if (await connection.inTransaction())
+    if (await connection.inTransaction()) {
       await connection.query("ROLLBACK").catch(() => {});
+    }
     throw error;
   }
 }

@@ -11,8 +11,9 @@ export async function versionOf(connection: Connection): Promise<number> {
   const [row] = await ormOn(connection)
     .select({ version: settings.schemaVersion })
     .from(settings);
-  if (!row || !Number.isInteger(row.version) || row.version < 1)
+  if (!row || !Number.isInteger(row.version) || row.version < 1) {
     throw new Error("The database has no version");
+  }
   return row.version;
 }
 
@@ -21,8 +22,9 @@ export async function migrate(
   connection: Connection,
   version: number,
 ): Promise<void> {
-  for (const statement of MIGRATIONS.slice(version).flat())
+  for (const statement of MIGRATIONS.slice(version).flat()) {
     await connection.query(statement);
+  }
 
   const set = { schemaVersion: SCHEMA_VERSION };
   await ormOn(connection)

@@ -52,16 +52,16 @@ async function selectCategoryUse(orm: Orm): Promise<Record<string, number>> {
 }
 
 export async function selectOverview(orm: Orm): Promise<Overview> {
-  const parts = await Promise.all([
+  const [stored, summaries, allCategories, categoryUse] = await Promise.all([
     selectSettings(orm),
     selectEventSummaries(orm),
     selectRows(orm, categories),
     selectCategoryUse(orm),
   ]);
   return {
-    settings: parts[0],
-    events: parts[1],
-    categories: parts[2],
-    categoryUse: parts[3],
+    settings: stored,
+    events: summaries,
+    categories: allCategories,
+    categoryUse,
   };
 }

@@ -60,8 +60,9 @@ async function readContents(copy: Connection): Promise<unknown> {
       "SELECT name FROM sqlite_master WHERE type = 'table' AND rootpage > 0",
     )
   ).flat();
-  if (!tables.includes(getTableName(settings)))
+  if (!tables.includes(getTableName(settings))) {
     throw new AppError("not-a-backup");
+  }
 
   // First, because a newer version may have any other tables.
   const version = await versionOf(copy).catch(failAs("not-a-backup"));
@@ -71,17 +72,19 @@ async function readContents(copy: Connection): Promise<unknown> {
   // The validator refuses a bad value by name, which the integrity check would not.
   await copy.query("PRAGMA ignore_check_constraints = ON");
   const [verdict] = (await copy.query("PRAGMA integrity_check(1)")).flat();
-  if (verdict !== "ok")
+  if (verdict !== "ok") {
     throw new AppError("backup-damaged", { detail: CORRUPT });
+  }
 
   const missing = Object.values(RECORD_TABLES)
     .map(getTableName)
     .find((name) => !tables.includes(name));
   if (version < SCHEMA_VERSION) await migrate(copy, version);
-  else if (missing)
+  else if (missing) {
     throw new AppError("not-a-backup", {
       detail: `It has no table of ${missing}.`,
     });
+  }
 
   const orm = ormOn(copy);
   holdExpenseLimit(await orm.$count(expenses));

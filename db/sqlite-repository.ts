@@ -33,8 +33,9 @@ export function createSqliteRepository(
         ).catch(failAs("write-failed"));
         // Gives an emptied file's space back. `secure_delete` has wiped it already,
         // so a disk too full for this is no failure.
-        if (changes.clear && !changes.put?.expenses)
+        if (changes.clear && !changes.put?.expenses) {
           await connection.query("VACUUM").catch(() => {});
+        }
       }),
   };
 }

@@ -46,8 +46,9 @@ test("4. Sorting works", async ({ app, page }) => {
     Cake: "30",
     Band: "500",
     Flowers: "80",
-  }))
+  })) {
     await app.addExpense(name, amount);
+  }
   await app.sortBy("Amount, lowest first");
   await expectRows(app, "Cake", "Flowers", "Band");
   await page.goto("/");

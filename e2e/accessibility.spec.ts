@@ -130,8 +130,9 @@ test.describe("on the narrowest phone", () => {
       for (const { style, selectorText } of [...document.styleSheets].flatMap(
         (sheet) => [...sheet.cssRules],
       )) {
-        if (selectorText?.startsWith(".r-") && style.fontSize)
+        if (selectorText?.startsWith(".r-") && style.fontSize) {
           style.fontSize = `${parseFloat(style.fontSize) * 2}px`;
+        }
       }
     });
 

@@ -108,6 +108,11 @@ test("a long list mounts a screenful of rows, and keeps its place under a form",
   await app.tap("Save");
   await expect(app.item("Item edited")).toBeInViewport();
 
+  await app.tap("Edit event");
+  await app.fill({ Budget: "" });
+  await app.tap("Save");
+  await expect(app.text("$200.00 spent")).toBeInViewport({ ratio: 1 });
+
   await app.sortBy("Name, A to Z");
   await expect(app.item("Item 0")).toBeInViewport();
 });

@@ -71,9 +71,9 @@ export const storedBytes = (page) =>
     const texts = [JSON.stringify(localStorage)];
     const entries = [await navigator.storage.getDirectory()];
     for (const entry of entries) {
-      if (entry.kind === "file")
+      if (entry.kind === "file") {
         texts.push(await (await entry.getFile()).text());
-      else entries.push(...(await Array.fromAsync(entry.values())));
+      } else entries.push(...(await Array.fromAsync(entry.values())));
     }
     return texts.join();
   });

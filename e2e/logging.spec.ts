@@ -96,12 +96,13 @@ test("a short swipe does nothing, and each of several long ones can be undone", 
   await expectRows(app, "Hall", "Flowers");
   await app.swipe("Hall");
   await expect(app.summary).toContainText("$920.00");
-  for (const name of ["Cake", "Hall"])
+  for (const name of ["Cake", "Hall"]) {
     await page
       .getByRole("status")
       .filter({ hasText: name })
       .getByRole("button")
       .click();
+  }
   await expectRows(app, "Cake", "Hall", "Flowers");
   await expect(app.item("Cake")).toBeInViewport({ ratio: 0.9 });
 

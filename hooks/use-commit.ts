@@ -20,11 +20,12 @@ function patchExpenseLists(cache: QueryClient, changes: Changes): void {
     queryKey: cacheKeys.expenseLists,
   })) {
     const eventId = String(queryKey.at(-1));
-    if (expenses)
+    if (expenses) {
       cache.setQueryData(
         queryKey,
         eventExpensesAfter(eventId, expenses, changes),
       );
+    }
   }
 }
 

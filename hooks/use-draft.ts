@@ -9,10 +9,11 @@ export function useResumedInput<Input>(href: string): Input | undefined {
     store.get(draftsAtom).find((kept) => kept.href === href),
   );
   useEffect(() => {
-    if (draft)
+    if (draft) {
       store.set(draftsAtom, (drafts) =>
         drafts.filter((kept) => kept !== draft),
       );
+    }
   }, [store, draft]);
   return draft?.values as Input | undefined;
 }
@@ -21,8 +22,9 @@ export function useResumedInput<Input>(href: string): Input | undefined {
 export function useKeepOnLock(draft: Draft | null): void {
   const store = useStore();
   const keep = useEffectEvent(() => {
-    if (draft && store.get(lockedAtom))
+    if (draft && store.get(lockedAtom)) {
       store.set(draftsAtom, (drafts) => [draft, ...drafts]);
+    }
   });
   useEffect(() => () => keep(), []);
 }

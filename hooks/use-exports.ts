@@ -43,8 +43,9 @@ export function useExports(): Exports {
       toast.dismiss();
       const file = await make(clock.now(), onProgress);
       // The share sheet must not open over a lock that came on meanwhile.
-      if (!store.get(lockedAtom))
+      if (!store.get(lockedAtom)) {
         await ("html" in file ? files.sharePdf(file) : files.share(file));
+      }
     }
     return (onProgress) => share(onProgress).catch(failAs("share-failed"));
   }

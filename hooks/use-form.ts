@@ -54,8 +54,9 @@ type Options<Input, Fields> = {
 /** The first message for each field, in the order of the fields. */
 function faultsIn(values: unknown, rules: z.ZodType): Record<string, string> {
   const faults: Record<string, string> = {};
-  for (const { path, message } of rules.safeParse(values).error?.issues ?? [])
+  for (const { path, message } of rules.safeParse(values).error?.issues ?? []) {
     faults[String(path[0])] ??= message;
+  }
   return faults;
 }
 

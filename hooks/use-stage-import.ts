@@ -53,8 +53,9 @@ export function useDropImportOnLeave(status: StagedImport["status"]): void {
       if (
         !store.get(lockedAtom) &&
         store.get(stagedImportAtom)?.status === status
-      )
+      ) {
         store.set(stagedImportAtom, null);
+      }
     },
     [store, status],
   );

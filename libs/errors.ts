@@ -27,7 +27,7 @@ const WORDING = {
   },
   "not-a-backup": {
     title: "File is not a backup from this app",
-    detail: "Pick a whole .json or .db file that Bunting exported.",
+    detail: "Pick a .json or .db file that Bunting exported.",
   },
   "backup-too-new": {
     title: "Backup is from a newer version",

@@ -43,8 +43,9 @@ function withoutSymbol(text: string, symbol: string): string {
   const ambiguous = /\p{L}$/u.test(symbol) && rest.startsWith(".");
 
   if (isSymbol(text.slice(0, symbol.length)) && !ambiguous) return rest;
-  if (isSymbol(text.slice(-symbol.length)))
+  if (isSymbol(text.slice(-symbol.length))) {
     return text.slice(0, -symbol.length);
+  }
   return text.replace(CURRENCY_SIGN, "");
 }
 

@@ -49,12 +49,19 @@ export const noteRules = text(MAX_LENGTH.note).transform(
   (value) => value || null,
 );
 
-export const instantRules = z.iso
-  .datetime({
-    offset: true,
-    abort: true,
-    error: "Must be an ISO date and time with a time zone",
-  })
+export const instantRules = z
+  .string("Must be text")
+  // SQL tools write a space for the T, and some leave the colon out of the offset.
+  .overwrite((value) =>
+    value.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
+  )
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: "Must be an ISO date and time with a time zone",
+    }),
+  )
   .overwrite((value) =>
     CANONICAL_INSTANT.test(value) ? value : new Date(value).toISOString(),
   )

@@ -41,13 +41,14 @@ export function balanceOf({
   spentMinor: number;
 }): Balance {
   const remainingMinor = budgetMinor - spentMinor;
-  if (budgetMinor === 0)
+  if (budgetMinor === 0) {
     return {
       standing: "no-budget",
       remainingMinor,
       percentUsed: null,
       fill: 0,
     };
+  }
   return {
     standing: remainingMinor < 0 ? "over" : "within",
     remainingMinor,

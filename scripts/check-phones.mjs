@@ -78,8 +78,9 @@ checkBundle("ios");
 checkBundle("android");
 
 // In a copy, so that a developer's own ios/ and android/ are left alone.
-for (const part of ["app.json", "package.json", "assets", "plugins"])
+for (const part of ["app.json", "package.json", "assets", "plugins"]) {
   fs.cpSync(part, `${PROJECT}/${part}`, { recursive: true });
+}
 expo(
   `prebuild ${PROJECT} --no-install --template ./node_modules/expo/template.tgz`,
 );

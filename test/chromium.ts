@@ -8,10 +8,11 @@ function findChromium() {
   const found =
     process.env.CHROMIUM ??
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!found)
+  if (!found) {
     throw new Error(
       "Chromium is not on PATH. Install it, or set CHROMIUM to its program.",
     );
+  }
   return found;
 }
 

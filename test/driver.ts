@@ -20,8 +20,9 @@ export function drive(page) {
     for (const name of names) await button(name).click();
   }
   async function fill(values) {
-    for (const [label, value] of Object.entries(values))
+    for (const [label, value] of Object.entries(values)) {
       await field(label).fill(value);
+    }
   }
 
   return {

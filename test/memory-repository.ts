@@ -31,8 +31,9 @@ function checkReferences({ categories, events, expenses, deletions }) {
   const parents = byId([...categories, ...events]);
   const isOrphan = ({ eventId, categoryId }) =>
     !parents.has(eventId) || (categoryId && !parents.has(categoryId));
-  if ([...expenses, ...deletions].some(isOrphan))
+  if ([...expenses, ...deletions].some(isOrphan)) {
     throw new AppError("write-failed");
+  }
 }
 
 export function createMemoryRepository(): Repository {
@@ -58,8 +59,9 @@ export function createMemoryRepository(): Repository {
     async overview() {
       const categoryUse = {};
       for (const { categoryId } of records.expenses) {
-        if (categoryId)
+        if (categoryId) {
           categoryUse[categoryId] = (categoryUse[categoryId] ?? 0) + 1;
+        }
       }
       const events = records.events
         .map(summarise)

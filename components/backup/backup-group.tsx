@@ -21,8 +21,9 @@ export function BackupGroup({ task }: { task: LongTask }): ReactNode {
   const navigation = useNavigation();
 
   async function importFile(): Promise<void> {
-    if ((await stage()) && navigation.isFocused())
+    if ((await stage()) && navigation.isFocused()) {
       router.navigate(routes.import);
+    }
   }
 
   return (

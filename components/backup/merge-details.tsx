@@ -83,12 +83,13 @@ export function MergeDetails({
   children,
 }: Props): ReactNode {
   function renderItem({ item }: { item: Item }): ReactElement {
-    if (typeof item === "string")
+    if (typeof item === "string") {
       return (
         <Text role="heading" type="label" tone="muted" style={styles.heading}>
           {item}
         </Text>
       );
+    }
     if ("afterMinor" in item) return <TotalRow {...item} />;
     const { id } = item.expense;
     return (

@@ -3,7 +3,9 @@ import type { LayoutChangeEvent } from "react-native";
 import {
   clamp,
   useAnimatedScrollHandler,
+  useDerivedValue,
   useSharedValue,
+  type DerivedValue,
   type ScrollHandlerProcessed,
   type SharedValue,
 } from "react-native-reanimated";
@@ -17,8 +19,9 @@ export const COMPACT_HEIGHT = 48;
  * much as the list has scrolled, so the list itself never changes size.
  */
 export type Collapse = {
+  scrolled: SharedValue<number>;
   /** How far the card has shrunk, from 0 to `range`. */
-  shrunk: SharedValue<number>;
+  shrunk: DerivedValue<number>;
   range: number;
   /** The room that a list leaves at its top. */
   inset: number;
@@ -27,12 +30,18 @@ export type Collapse = {
 };
 
 export function useCollapse(): Collapse {
-  const shrunk = useSharedValue(0);
+  const scrolled = useSharedValue(0);
   const [hero, onHeroLayout] = useHeight(178);
   const [tabs, onTabsLayout] = useHeight(64);
+  const range = hero - COMPACT_HEIGHT;
+  const shrunk = useDerivedValue(
+    () => clamp(scrolled.get(), 0, range),
+    [range],
+  );
   return {
+    scrolled,
     shrunk,
-    range: hero - COMPACT_HEIGHT,
+    range,
     inset: hero + tabs,
     onHeroLayout,
     onTabsLayout,
@@ -41,11 +50,10 @@ export function useCollapse(): Collapse {
 
 /** The scroll handler for a tab's list, which starts at its top with the card open. */
 export function useCollapseOnScroll({
-  shrunk,
-  range,
+  scrolled,
 }: Collapse): ScrollHandlerProcessed {
-  useLayoutEffect(() => shrunk.set(0), [shrunk]);
+  useLayoutEffect(() => scrolled.set(0), [scrolled]);
   return useAnimatedScrollHandler(({ contentOffset }) =>
-    shrunk.set(clamp(contentOffset.y, 0, range)),
+    scrolled.set(contentOffset.y),
   );
 }

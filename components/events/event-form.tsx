@@ -35,10 +35,11 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
   const { type, date } = form.values;
 
   async function save(fields: EventFields): Promise<void> {
-    if (form.dirty)
+    if (form.dirty) {
       await commit({
         put: { events: [{ id, ...fields, ...stampsFor(event, clock.now()) }] },
       });
+    }
   }
 
   function remove(): void {

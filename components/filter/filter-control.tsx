@@ -22,8 +22,9 @@ export function FilterControl({
   onClear,
 }: Props): ReactNode {
   const chip = useChipStyles();
-  if (count === 0)
+  if (count === 0) {
     return <Chip onPage icon="sliders" label="Filter" onPress={onOpen} />;
+  }
 
   const summary = dotted(counted(count, "filter"), subtotal);
   return (

@@ -30,10 +30,11 @@ export function PinDots({
   useVoiceOver(count > 0 ? label : "");
 
   useEffect(() => {
-    if (refusals > 0)
+    if (refusals > 0) {
       offset.set(
         withSequence(...SHAKE.map((to) => withTiming(to, { duration: 55 }))),
       );
+    }
   }, [refusals, offset]);
 
   return (

@@ -5,8 +5,9 @@ import { Text, type TextProps } from "./text";
 /** iOS has no live regions, so there the words are announced by hand. */
 export function useVoiceOver(words: string): void {
   useEffect(() => {
-    if (words && Platform.OS === "ios")
+    if (words && Platform.OS === "ios") {
       AccessibilityInfo.announceForAccessibility(words);
+    }
   }, [words]);
 }
 

@@ -10,7 +10,7 @@ import { Text } from "./text";
 import { usePalette } from "./theme";
 import { SPACE } from "./tokens";
 
-export type ModalScreenProps = {
+type Props = {
   title: string;
   left: ReactNode;
   right?: ReactNode;
@@ -28,7 +28,7 @@ export function ModalScreen({
   failure,
   footer,
   children,
-}: ModalScreenProps): ReactNode {
+}: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const edges = {
     paddingTop: Platform.OS === "ios" ? 0 : insets.top,

@@ -82,7 +82,7 @@ export const SIZE = {
 /** The room that the end of a list needs to scroll clear of the floating button. */
 export const FAB_CLEARANCE = SIZE.fab + SPACE.lg * 2;
 
-export const FONT = {
+const FONT = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",

@@ -142,8 +142,9 @@ export function mergeRecords(
       if (!deletes(marker, mine) || dispute(mine, marker, "file")) continue;
       removed.push(mine.id);
     }
-    if (marker.deletedAt > (myMarkers.get(marker.id)?.deletedAt ?? ""))
+    if (marker.deletedAt > (myMarkers.get(marker.id)?.deletedAt ?? "")) {
       put.deletions.push(marker);
+    }
   }
 
   const revived = put.expenses

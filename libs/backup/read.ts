@@ -21,7 +21,7 @@ function parseJson(bytes: Uint8Array): unknown {
   } catch (cause) {
     const detail =
       cause instanceof SyntaxError
-        ? undefined
+        ? "It is neither a database nor valid JSON. If it was a backup, it has been cut short or edited."
         : "It is neither a database nor text saved as UTF-8.";
     throw new AppError("not-a-backup", { detail, cause });
   }

@@ -121,8 +121,9 @@ export async function validateBackup(
   checkBackupVersion(header.data.schemaVersion);
 
   const { data: envelope, error } = envelopeRules.safeParse(contents);
-  if (error)
+  if (error) {
     throw new AppError("backup-damaged", { detail: `${firstFault(error)}.` });
+  }
   holdExpenseLimit(envelope.expenses.length);
 
   const advance = trackProgress(countRecords(envelope), onProgress);
@@ -136,8 +137,9 @@ export async function validateBackup(
       if (valid.length > 0) await letScreenDraw();
       for (const record of batch) {
         const result = rules.safeParse(record);
-        if (!result.success)
+        if (!result.success) {
           throw refusal(kind, valid.length, record, firstFault(result.error));
+        }
         valid.push(result.data);
       }
       advance(batch.length);
@@ -159,7 +161,8 @@ export async function validateBackup(
 
   // An unknown category is no reason to refuse an expense: it becomes uncategorised.
   const labelOf = labelsFrom(records.categories);
-  for (const expense of records.expenses)
+  for (const expense of records.expenses) {
     expense.categoryId = labelOf(expense.categoryId).id;
+  }
   return { ...envelope, ...records };
 }

@@ -55,8 +55,9 @@ export function createGuard(
     );
     // A clock that is set back can neither revive a lockout nor lengthen it.
     if (left === 0) void remember({ lockUntil: null });
-    else if (left > mostLockoutMs)
+    else if (left > mostLockoutMs) {
       void remember({ lockUntil: fromNow(mostLockoutMs) });
+    }
     mostLockoutMs = Math.min(left, mostLockoutMs);
     return mostLockoutMs;
   }
@@ -83,8 +84,9 @@ export function createGuard(
     },
 
     leave() {
-      if (state.pinHash !== null && state.lastBackgroundAt === null)
+      if (state.pinHash !== null && state.lastBackgroundAt === null) {
         void remember({ lastBackgroundAt: fromNow(0) });
+      }
     },
 
     comeBack() {

@@ -31,8 +31,9 @@ function equalInConstantTime(a: Uint8Array, b: Uint8Array): boolean {
 }
 
 export async function hashPin(hasher: Hasher, pin: string): Promise<HashedPin> {
-  if (!PIN_PATTERN.test(pin))
+  if (!PIN_PATTERN.test(pin)) {
     throw new RangeError(`A PIN has ${PIN_LENGTH} digits`);
+  }
   const salt = await hasher.randomBytes(SALT_BYTES);
   const hash = await hasher.pbkdf2Sha256(pin, salt, ITERATIONS, HASH_BYTES);
   return { pinHash: toHex(hash), pinSalt: toHex(salt) };

@@ -45,8 +45,9 @@ export function namesakesOf(
   for (const expense of past) {
     const { name } = foldedTextOf(expense);
     const matches = name.startsWith(needle) || name.includes(` ${needle}`);
-    if (matches && expense.updatedAt >= (latest.get(name)?.updatedAt ?? ""))
+    if (matches && expense.updatedAt >= (latest.get(name)?.updatedAt ?? "")) {
       latest.set(name, expense);
+    }
   }
 
   const rank = (name: string): number =>

@@ -35,8 +35,9 @@ it("logs expenses against a budget, and has them and their sort after a restart"
     "Amount, lowest first",
     "Band",
     "Hall",
-  ])
+  ]) {
     await expectText(text);
+  }
 });
 
 it("deletes by an accessibility action, and Undo writes the same record back", async () => {

@@ -16,13 +16,14 @@ export default function ImportRoute(): ReactNode {
   const device = useDeviceRecords();
   useDropImportOnLeave("ready");
 
-  if (!staged)
+  if (!staged) {
     return (
       <NotFound
         what="File"
         detail="Pick it again with Import file, in Settings."
       />
     );
+  }
   return device.data ? (
     <ImportPreview staged={staged} device={device.data} />
   ) : (

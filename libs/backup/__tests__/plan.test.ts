@@ -202,6 +202,19 @@ describe("the currency symbol", () => {
   });
 });
 
+it("refuses a merge that would pass the limit on expenses", () => {
+  const half = () => ({
+    expenses: Array.from({ length: 25_001 }, () => anExpense()),
+  });
+  const { refusal } = planMerge(
+    someRecords(half()),
+    aBackup(half()),
+    { keep: new Set(), symbol: null },
+    NOW,
+  );
+  expect(refusal.title).toContain("50,000 expenses");
+});
+
 it("says what Replace removes", () => {
   expect(
     describePlan(

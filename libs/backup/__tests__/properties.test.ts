@@ -3,6 +3,7 @@ import { anyRecords } from "@/test/arbitraries";
 import {
   aBackup,
   aCategory,
+  aFirstLaunch,
   aMarker,
   anEvent,
   anExpense,
@@ -20,6 +21,17 @@ import { AppError } from "../../errors";
 import { planMerge, planReplace } from "../plan";
 import { readBackup } from "../read";
 import { backupToJson, recordsOfEvent } from "../write";
+
+let phones;
+beforeAll(async () => {
+  phones = [await installWith(), await installWith()];
+});
+
+/** One of the two phones, emptied and given these records. */
+async function phoneWith(side, put) {
+  await phones[side].repository.write({ clear: true, put });
+  return phones[side];
+}
 
 const EXPORTS = {
   json: async ({ repository }) =>
@@ -52,13 +64,13 @@ const merging =
 
 describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
   it("restores identical records", async () => {
-    const target = await installWith();
+    const target = phones[1];
     await fc.assert(
       fc.asyncProperty(anyRecords, async (records) => {
         expect(
           await importInto(
             target,
-            await exportFrom(await installWith(records)),
+            await exportFrom(await phoneWith(0, records)),
             planReplace,
           ),
         ).toEqual(records);
@@ -72,7 +84,7 @@ describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
       expenses: [anExpense(), anExpense({ note: "Торт" })],
       deletions: [aMarker()],
     });
-    const whole = Buffer.from(await exportFrom(await installWith(records)));
+    const whole = Buffer.from(await exportFrom(await phoneWith(0, records)));
     const inUse = [...whole.keys()].filter((index) => whole[index] !== 0);
     const damage = fc.array(fc.tuple(fc.constantFrom(...inUse), fc.nat(255)), {
       minLength: 1,
@@ -83,7 +95,7 @@ describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
       fc.asyncProperty(damage, async (hits) => {
         const bytes = Uint8Array.from(whole);
         for (const [index, value] of hits) bytes[index] = value;
-        const target = await installWith(records);
+        const target = await phoneWith(1, records);
         const outcome = await importInto(target, bytes, planReplace).catch(
           (error) => error,
         );
@@ -114,7 +126,7 @@ it("merges twice as it merges once", async () => {
       anyRecords.map(sameIds),
       anyRecords.map(sameIds),
       async (mine, theirs) => {
-        const device = await installWith(mine);
+        const device = await phoneWith(0, mine);
         const once = await importInto(device, aBackup(theirs), merging(NOW));
         expect(await importInto(device, aBackup(theirs), merging(NOW))).toEqual(
           once,
@@ -197,14 +209,14 @@ describe("two phones with clocks that disagree", () => {
         anyHistory,
         fc.constantFrom(0, 1, -3_600_000, 86_400_000 * 400),
         async (history, skew) => {
-          const phones = [await installWith(), await installWith()];
           const clocks = [
             fakeClock(),
             fakeClock(new Date(NOW.getTime() + skew)),
           ];
           const start = someRecords({ expenses: [anExpense(), anExpense()] });
-          for (const { repository } of phones)
-            await repository.write({ put: start });
+          for (const side of [0, 1]) {
+            await phoneWith(side, { ...start, ...aFirstLaunch().put });
+          }
 
           for (const { side, step, value, wait } of history) {
             clocks[side].advance(wait);

@@ -41,6 +41,10 @@ it.each([
       updatedAt: "2027-01-02T19:00:00+09:00",
     }),
   ],
+  [
+    "an instant as SQL tools write it",
+    withCake({ createdAt: "2027-01-02 05:00:00-0500" }),
+  ],
   ["spaces around text", withCake({ name: " Cake ", note: " " })],
 ])("reads a file with %s as it reads a clean one", async (_, content) => {
   expect(await read(content)).toEqual({

@@ -9,8 +9,9 @@ let needs, clock, file;
 const stored = async () => (await needs.repository.overview()).settings;
 const launch = async () => createGuard(needs, await stored());
 async function guessWrong(guard, times) {
-  for (let count = 0; count < times; count++)
+  for (let count = 0; count < times; count++) {
     expect(await guard.attempt("000000")).toBe(false);
+  }
 }
 
 beforeEach(async () => {
@@ -28,8 +29,9 @@ it("hashes six digits, and nothing else, at 100,000 iterations", async () => {
     pinSalt: "a7".repeat(16),
   });
   expect(derive).toHaveBeenCalledWith(PIN, expect.any(Uint8Array), 100_000, 32);
-  for (const pin of ["12345", "1234567", "12345a"])
+  for (const pin of ["12345", "1234567", "12345a"]) {
     await expect(hashPin(needs.hasher, pin)).rejects.toThrow("6 digits");
+  }
 });
 
 describe.each([

@@ -63,8 +63,9 @@ describe("the report", () => {
       "132% used",
       "93.8%",
       "Total of 4 expenses",
-    ])
+    ]) {
       expect(report()).toContain(figure);
+    }
     expect(report()).toMatch(/Over by \S+316\.15/);
   });
 
