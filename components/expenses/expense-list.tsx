@@ -37,6 +37,9 @@ const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
 /** How far past the screen rows are mounted. */
 const DRAW_DISTANCE = 200;
 
+/** Mounted in one pass. The list would otherwise measure its way there two rows at a time. */
+const FIRST_SCREENFUL = 10;
+
 const keyOf = (item: ListItem): string =>
   isExpense(item) ? item.id : item.day;
 const kindOf = (item: ListItem): string =>
@@ -114,6 +117,7 @@ export function ExpenseList({
       getItemType={kindOf}
       onScroll={onScroll}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: FIRST_SCREENFUL }}
       ListEmptyComponent={empty}
       contentContainerStyle={{ ...useListPadding(), paddingTop }}
       maintainVisibleContentPosition={{ disabled: true }}

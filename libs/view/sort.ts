@@ -57,7 +57,10 @@ export function createSorter(localeTag: string): Sorter {
     numeric: true,
     sensitivity: "accent",
   });
-  const orders = new Map<string, readonly Expense[]>();
+  const orders = new Map<
+    string,
+    Record<"source" | "sorted", readonly Expense[]>
+  >();
 
   function mend(
     order: readonly Expense[],
@@ -75,9 +78,12 @@ export function createSorter(localeTag: string): Sorter {
     const key = `${sort.sortField} ${sort.sortDir}`;
     const compare = comparing(sort, names);
     const last = orders.get(key);
+    if (last?.source === expenses) return last.sorted;
+
     const sorted =
-      (last && mend(last, expenses, compare)) ?? [...expenses].sort(compare);
-    orders.set(key, sorted);
+      (last && mend(last.sorted, expenses, compare)) ??
+      [...expenses].sort(compare);
+    orders.set(key, { source: expenses, sorted });
     return sorted;
   };
 }
