@@ -148,6 +148,18 @@ test("an import outlasts a lock that comes on in the file picker", async ({
   await expect(app.item("Garden wedding")).toContainText("$1,000.00 remaining");
 });
 
+test("a resumed import plans against what was logged meanwhile", async ({
+  guarded: app,
+}) => {
+  await app.pickFile(asFile(TWO_EVENTS));
+  await expect(app.radio("Merge")).toContainText("Nothing to add");
+  await stayAway(app, 60);
+  await app.enterPin(PIN);
+  await app.tap(/^Garden wedding/, /^Cake/, "Delete expense", "Back", "Resume");
+  await expect(app.checkbox("Keep Cake")).toBeVisible();
+  await expect(app.button("Undo")).toBeHidden({ timeout: 1500 });
+});
+
 for (const way of ["Export .db", "Export JSON"]) {
   test(`replacing the data from ${way} keeps the PIN`, async ({
     guarded: app,

@@ -56,6 +56,8 @@ export function useCommit(): (
     haptics.commit();
     guard.adopt(changes.settings ?? {});
     setDrafts((drafts) => draftsAfter(drafts, changes));
+    // An import that is resumed later must plan against the data as it is then.
+    cache.removeQueries({ queryKey: cacheKeys.records, type: "inactive" });
     // A pending Undo would have no event to put its expense back in.
     if (changes.clear || changes.remove?.events) toast.dismiss();
 

@@ -1,6 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
+import { toast } from "sonner-native";
 import {
   planMerge,
   planReplace,
@@ -9,19 +14,27 @@ import {
   type ImportPlan,
 } from "@/libs/backup/plan";
 import type { Records } from "@/libs/records";
+import type { Repository } from "@/libs/repository";
 import { stagedImportAtom, type ReadyImport } from "./atoms";
 import { cacheKeys } from "./cache-keys";
 import { useServices } from "./use-services";
 
-/** Every record on the device, read afresh for each preview. */
-export function useDeviceRecords(): UseQueryResult<Records> {
-  const { repository } = useServices();
-  return useQuery({
+/** Every record on the device. That is a lot to hold, so it is not kept for long. */
+export function deviceRecordsQuery(
+  repository: Repository,
+): FetchQueryOptions<Records> {
+  return {
     queryKey: cacheKeys.records,
     queryFn: () => repository.records(),
     structuralSharing: false,
-    gcTime: 0,
-  });
+    gcTime: 30_000,
+  };
+}
+
+export function useDeviceRecords(): UseQueryResult<Records> {
+  // An Undo would change the data under the plan.
+  useEffect(() => void toast.dismiss(), []);
+  return useQuery(deviceRecordsQuery(useServices().repository));
 }
 
 /** A plan for each way that the file can be imported. The chosen one is written just as it was shown. */

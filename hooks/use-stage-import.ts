@@ -1,11 +1,13 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useEffect } from "react";
-import { toast } from "sonner-native";
 import { firstChoices } from "@/libs/backup/plan";
 import { readBackup } from "@/libs/backup/read";
 import { explain, failAs } from "@/libs/errors";
 import { lockedAtom, stagedImportAtom, type StagedImport } from "./atoms";
+import { cacheKeys } from "./cache-keys";
 import { haptics } from "./haptics";
+import { deviceRecordsQuery } from "./use-import-plans";
 import { useServices } from "./use-services";
 
 /**
@@ -14,7 +16,8 @@ import { useServices } from "./use-services";
  * lock may have unmounted the caller by then.
  */
 export function useStageImport(): () => Promise<boolean> {
-  const { files, databaseFile } = useServices();
+  const { files, databaseFile, repository } = useServices();
+  const cache = useQueryClient();
   const store = useStore();
   const status = (): StagedImport["status"] | undefined =>
     store.get(stagedImportAtom)?.status;
@@ -27,8 +30,9 @@ export function useStageImport(): () => Promise<boolean> {
   return async () => {
     if (status() === "reading") return false;
     store.set(stagedImportAtom, { status: "reading", progress: 0 });
-    // An Undo would change the data under the preview's plan.
-    toast.dismiss();
+    // Read afresh while the person is picking, so that the preview opens complete.
+    cache.removeQueries({ queryKey: cacheKeys.records });
+    void cache.prefetchQuery(deviceRecordsQuery(repository));
     try {
       const picked = await files.pick().catch(failAs("file-unreadable"));
       const file =
