@@ -1,12 +1,10 @@
-import { Stack, type ErrorBoundaryProps } from "expo-router";
+import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { LaunchNotice } from "@/components/shell/launch-notice";
 import { RouterTheme } from "@/components/shell/router-theme";
 import { PrivacyCover } from "@/components/ui/privacy-cover";
 import { lockedAtom } from "@/hooks/atoms";
 import { useAutoLock } from "@/hooks/use-auto-lock";
-import { explain } from "@/libs/errors";
 
 /** Every screen but the lock is under `(unlocked)`, so a new one is guarded from the start. */
 export default function LockLayout(): ReactNode {
@@ -25,14 +23,5 @@ export default function LockLayout(): ReactNode {
       </Stack>
       <PrivacyCover />
     </RouterTheme>
-  );
-}
-
-export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
-  return (
-    <LaunchNotice
-      {...explain(error)}
-      action={{ label: "Try again", onPress: retry }}
-    />
   );
 }

@@ -1,6 +1,8 @@
-import { Stack } from "expo-router";
+import { Stack, type ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
+import { LaunchNotice } from "@/components/shell/launch-notice";
 import { ToastHost } from "@/components/ui/toast";
+import { explain } from "@/libs/errors";
 
 /** A link to any screen has the Events list behind it. */
 export const unstable_settings = { anchor: "index" };
@@ -22,5 +24,15 @@ export default function UnlockedLayout(): ReactNode {
       />
       <ToastHost />
     </>
+  );
+}
+
+/** Here and not in the root layout, so that the lock keeps watch while a screen has failed. */
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <LaunchNotice
+      {...explain(error)}
+      action={{ label: "Try again", onPress: retry }}
+    />
   );
 }

@@ -83,6 +83,19 @@ it("closes a toast and a form, and offers the form again", async () => {
   await expectText("$988.00 remaining");
 });
 
+it("still locks after a screen has crashed", async () => {
+  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  services.DayPicker.mockImplementation(() => {
+    throw new Error("No native view");
+  });
+  await tap(...PIN, "Add event", "Date");
+  await expectText("Something went wrong");
+  logged.mockRestore();
+
+  await stayAway(60);
+  expectLocked();
+});
+
 it("unlocks, locks and locks out when nothing can be written", async () => {
   repository.write = () =>
     Promise.reject(new Error("database or disk is full"));

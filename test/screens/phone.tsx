@@ -19,7 +19,7 @@ export function servicesOn(openStorage) {
     },
     appSwitcher: { setHidden: jest.fn(async () => {}) },
     locale: { tag: "en-US" },
-    DayPicker: () => null,
+    DayPicker: jest.fn(() => null),
   };
 }
 
