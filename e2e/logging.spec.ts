@@ -52,7 +52,7 @@ test("Save and add another keeps a new category and the date", async ({
   await expect(app.field("Name")).toBeFocused();
   await expect(app.radio("Yesterday")).toBeChecked();
   await app.fill({ Name: "DJ", Amount: "5" });
-  await app.tap("Save");
+  await app.tap("Save and add another", "Done");
   await expect(app.button(/, Music$/)).toHaveCount(2);
   await expect(app.heading("Yesterday $15.00")).toBeVisible();
 });

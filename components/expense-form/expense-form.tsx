@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { useDeleteExpense } from "@/components/expenses/use-delete-expense";
 import { Announcement } from "@/components/ui/announcement";
-import { Button } from "@/components/ui/button";
+import { Button, TextButton } from "@/components/ui/button";
 import { enterMovesOn, TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Pile } from "@/components/ui/layout";
@@ -72,6 +72,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
     form.focus("amountMinor");
   }
 
+  const justAdded = form.dirty ? null : added;
   const footer = expense ? (
     <Button
       look="danger"
@@ -80,25 +81,30 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
     />
   ) : (
     <>
-      {added && !form.dirty && (
+      {justAdded && (
         <Announcement
           type="chip"
           tone="muted"
           centred
           numberOfLines={2}
-        >{`Added ${money.format(added.amountMinor)} for “${added.name}”`}</Announcement>
+        >{`Added ${money.format(justAdded.amountMinor)} for “${justAdded.name}”`}</Announcement>
       )}
       <Button
         look="tinted"
         label="Save and add another"
-        disabled={added !== null && !form.dirty}
+        disabled={justAdded !== null}
         onPress={() => form.submit(saveAndAddAnother)}
       />
     </>
   );
 
   return (
-    <FormScreen form={form} onSave={save} footer={footer}>
+    <FormScreen
+      form={form}
+      onSave={save}
+      footer={footer}
+      right={justAdded && <TextButton bold label="Done" onPress={form.leave} />}
+    >
       <Pile gap="xs">
         <TextField
           label="Name"

@@ -9,8 +9,9 @@ type Props<Input, Fields> = {
   /** The form closes once this has succeeded. */
   onSave(fields: Fields): Promise<void> | void;
   saveLabel?: string;
-  /** Takes the place of Cancel. */
+  /** These take the places of Cancel and Save. */
   left?: ReactNode;
+  right?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -21,6 +22,7 @@ export function FormScreen<Input, Fields>({
   onSave,
   saveLabel = "Save",
   left,
+  right,
   footer,
   children,
 }: Props<Input, Fields>): ReactNode {
@@ -30,11 +32,13 @@ export function FormScreen<Input, Fields>({
       failure={form.failure}
       left={left ?? <TextButton label="Cancel" onPress={form.leave} />}
       right={
-        <TextButton
-          bold
-          label={saveLabel}
-          onPress={() => form.submitAndLeave(onSave)}
-        />
+        right ?? (
+          <TextButton
+            bold
+            label={saveLabel}
+            onPress={() => form.submitAndLeave(onSave)}
+          />
+        )
       }
       footer={footer}
     >
