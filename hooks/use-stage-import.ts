@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useEffect } from "react";
+import { toast } from "sonner-native";
 import { firstChoices } from "@/libs/backup/plan";
 import { readBackup } from "@/libs/backup/read";
 import { explain, failAs } from "@/libs/errors";
@@ -43,6 +44,8 @@ export function useStageImport(): () => Promise<boolean> {
       advance(file && { status: "ready", file, choices: firstChoices(file) });
     } catch (error) {
       haptics.refuse();
+      // A toast would lie over the message.
+      toast.dismiss();
       advance({ status: "refused", failure: explain(error) });
     }
     return status() === "ready";

@@ -12,9 +12,10 @@ import { routes } from "@/hooks/routes";
 type Props = { title: string; hint: string; href: string; onDiscard(): void };
 
 function Offer({ title, hint, href, onDiscard }: Props): ReactNode {
+  const styles = useStyles();
   return (
-    <Row gap="xs" style={useStyles().offer}>
-      <Pile fill gap="hair">
+    <Row wrap spread gap="xs" style={styles.offer}>
+      <Pile gap="hair" style={styles.words}>
         <Text type="strong">{title}</Text>
         <Text type="caption" tone="muted" numberOfLines={2}>
           {hint}
@@ -71,6 +72,7 @@ export function ResumeOffers(): ReactNode {
 }
 
 const useStyles = themed(({ accentTint }) => ({
+  words: { flexGrow: 1, flexBasis: "50%" },
   offer: {
     marginBottom: SPACE.md,
     padding: SPACE.sm,
