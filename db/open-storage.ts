@@ -20,8 +20,6 @@ const PRAGMAS = [
   // Three of the longest expenses fit on a page, which keeps a full database under the file limit.
   "page_size = 8192",
   "cache_size = -16000",
-  // Still the rollback journal, without making and deleting a file for each write.
-  "journal_mode = TRUNCATE",
   "secure_delete = ON",
   "temp_store = MEMORY",
 ];
@@ -40,6 +38,9 @@ async function prepare(connection: Connection, seed: Changes): Promise<void> {
   }
   // Only now, so that a migration can rebuild a table without cascading.
   await connection.query("PRAGMA foreign_keys = ON");
+  // Still the rollback journal, without making and deleting a file for each write.
+  // After the version check, because leaving WAL mode rewrites the file.
+  await connection.query("PRAGMA journal_mode = TRUNCATE");
 }
 
 async function withoutSecrets(copy: Connection): Promise<Uint8Array> {

@@ -51,6 +51,17 @@ it.each([
   expect(before.equals(await file.serialize())).toBe(true);
 });
 
+it("leaves a newer version's journal mode alone", async () => {
+  const { file, openStorage } = await installWith();
+  await file.query(
+    "UPDATE settings SET schemaVersion = 2; PRAGMA journal_mode = WAL",
+  );
+  await expect(openStorage(aFirstLaunch())).rejects.toThrow(
+    "Your data is from a newer version",
+  );
+  expect(await file.query("PRAGMA journal_mode")).toEqual([["wal"]]);
+});
+
 it("refuses a file that is not a database", async () => {
   const { openStorage } = await sqliteDevice(Buffer.from("junk".repeat(500)));
   await expect(openStorage(aFirstLaunch())).rejects.toThrow(
