@@ -1,4 +1,4 @@
-import { altered } from "@/test/sqlite";
+import { altered, markedAsWal } from "@/test/sqlite";
 import { asFile, expect, PIN, storedBytes, test, TWO_EVENTS } from "./fixtures";
 
 const HASH_OR_SALT = /[\da-f]{32}/;
@@ -62,7 +62,7 @@ test("a .db file is checked before anything changes", async ({
     await expect(app.alert).toContainText(message);
   }
 
-  await pick(await altered(buffer, "PRAGMA journal_mode=WAL"));
+  await pick(markedAsWal(buffer));
   await expect(app.radio("Replace all data")).toContainText(
     "Removes the 2 events and 5 expenses",
   );

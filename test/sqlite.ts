@@ -58,3 +58,6 @@ export async function altered(bytes, sql) {
   await connection.query(sql);
   return connection.serialize();
 }
+
+/** As a desktop tool leaves a file in WAL mode. `altered` cannot, since sql.js drops the mark on export. */
+export const markedAsWal = (bytes) => Uint8Array.from(bytes).fill(2, 18, 20);

@@ -10,7 +10,7 @@ import {
   NOW,
   someRecords,
 } from "@/test/builders";
-import { altered, installWith } from "@/test/sqlite";
+import { altered, installWith, markedAsWal } from "@/test/sqlite";
 
 const records = someRecords({ expenses: [anExpense()] });
 let install, exported;
@@ -86,13 +86,16 @@ it("stores the longest expenses compactly enough for a full export to fit the fi
 });
 
 it.each([
-  "PRAGMA journal_mode=WAL",
   "ANALYZE; CREATE TABLE scratch (x); ALTER TABLE expenses ADD position",
   "PRAGMA page_size=65536; VACUUM",
 ])("imports a file after a desktop tool has run %s", async (sql) => {
   expect((await read(await altered(exported, sql))).backup).toMatchObject(
     records,
   );
+});
+
+it("imports a file that a desktop tool has left in WAL mode", async () => {
+  expect((await read(markedAsWal(exported))).backup).toMatchObject(records);
 });
 
 describe("refusals", () => {
