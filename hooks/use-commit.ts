@@ -38,9 +38,7 @@ function draftsAfter(
     Object.values(remove)
       .flat()
       .some((id) => href.includes(id));
-  return drafts.some(isOrphan)
-    ? drafts.filter((draft) => !isOrphan(draft))
-    : drafts;
+  return drafts.filter((draft) => !isOrphan(draft));
 }
 
 /** The one way that screens write. It resolves once everything in memory shows the change. */

@@ -14,15 +14,13 @@ import { lockedAtom } from "./atoms";
 import { useLabelOf, useMoney } from "./use-overview";
 import { useServices } from "./use-services";
 
-/** Makes a file and hands it to the share sheet. */
-export type Export = (onProgress: OnProgress) => Promise<void>;
-
-export type Exports = {
-  database(): Export;
-  /** Of one event if it is given, and otherwise of everything. */
-  json(event?: BudgetEvent): Export;
-  csv(event: BudgetEvent): Export;
-  pdf(event: BudgetEvent): Export;
+/** Each makes a file and hands it to the share sheet. */
+type Exports = {
+  database(): Promise<void>;
+  /** Of one event, or with null of everything. */
+  json(event: BudgetEvent | null, onProgress: OnProgress): Promise<void>;
+  csv(event: BudgetEvent): Promise<void>;
+  pdf(event: BudgetEvent): Promise<void>;
 };
 
 export function useExports(): Exports {
@@ -32,22 +30,18 @@ export function useExports(): Exports {
   const labelOf = useLabelOf();
   const store = useStore();
 
-  function sharing(
-    make: (
-      now: Date,
-      onProgress: OnProgress,
-    ) => Promise<OutgoingFile | OutgoingPdf>,
-  ): Export {
-    async function share(onProgress: OnProgress): Promise<void> {
-      // Ends any pending Undo, which could not take a deletion back out of the file.
-      toast.dismiss();
-      const file = await make(clock.now(), onProgress);
-      // The share sheet must not open over a lock that came on meanwhile.
-      if (!store.get(lockedAtom)) {
-        await ("html" in file ? files.sharePdf(file) : files.share(file));
-      }
-    }
-    return (onProgress) => share(onProgress).catch(failAs("share-failed"));
+  async function handOver(file: OutgoingFile | OutgoingPdf): Promise<void> {
+    // The share sheet must not open over a lock that came on meanwhile.
+    if (store.get(lockedAtom)) return;
+    await ("html" in file ? files.sharePdf(file) : files.share(file));
+  }
+
+  function share(
+    make: (now: Date) => Promise<OutgoingFile | OutgoingPdf>,
+  ): Promise<void> {
+    // Ends any pending Undo, which could not take a deletion back out of the file.
+    toast.dismiss();
+    return make(clock.now()).then(handOver).catch(failAs("share-failed"));
   }
 
   async function oldestFirst(event: BudgetEvent): Promise<readonly Expense[]> {
@@ -59,14 +53,14 @@ export function useExports(): Exports {
 
   return {
     database: () =>
-      sharing(async (now) => ({
+      share(async (now) => ({
         name: exportName("db", now),
         mimeType: "application/vnd.sqlite3",
         content: await databaseFile.exportCopy(),
       })),
 
-    json: (event) =>
-      sharing(async (now, onProgress) => {
+    json: (event, onProgress) =>
+      share(async (now) => {
         const all = await repository.records();
         const records = event ? recordsOfEvent(all, event.id) : all;
         const header = {
@@ -88,14 +82,14 @@ export function useExports(): Exports {
       }),
 
     csv: (event) =>
-      sharing(async (now) => ({
+      share(async (now) => ({
         name: exportName("csv", now, event.name),
         mimeType: "text/csv",
         content: expensesToCsv(await oldestFirst(event), labelOf),
       })),
 
     pdf: (event) =>
-      sharing(async (now) => ({
+      share(async (now) => ({
         name: exportName("pdf", now, event.name),
         html: reportToHtml({
           event,

@@ -32,13 +32,13 @@ export function BackupGroup({ task }: { task: LongTask }): ReactNode {
         icon="database"
         label="Export .db"
         hint="A full copy, for a new phone"
-        onPress={() => task.run(share.database())}
+        onPress={() => task.run(share.database)}
       />
       <ListRow
         icon="file-text"
         label="Export JSON"
         hint="A copy that others can merge"
-        onPress={() => task.run(share.json())}
+        onPress={() => task.run((onProgress) => share.json(null, onProgress))}
       />
       <ListRow
         icon="download"

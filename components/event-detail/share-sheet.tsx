@@ -48,7 +48,7 @@ export function ShareSheet({
           // Closes afterwards: iOS cannot open its share sheet over a modal that is closing.
           onPress={() =>
             task.run((onProgress) =>
-              share[format](event)(onProgress).then(onClose),
+              share[format](event, onProgress).then(onClose),
             )
           }
         />

@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { Field, useFieldStyles } from "@/components/ui/field";
+import { Field, useFieldStyles, useInputBox } from "@/components/ui/field";
 import { Figure } from "@/components/ui/figure";
 import { layout, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
-import { usePalette } from "@/components/ui/theme";
 import { SPACE, TYPE } from "@/components/ui/tokens";
 import type { FieldBinding } from "@/hooks/use-form";
 import { useMoney } from "@/hooks/use-overview";
@@ -34,8 +33,7 @@ export function AmountField({
 }: Props): ReactNode {
   const money = useMoney();
   const field = useFieldStyles();
-  const { muted, accent } = usePalette();
-  const [focused, setFocused] = useState(false);
+  const { boxStyle, inputProps } = useInputBox("Amount", error);
 
   const typed = money.parse(input.value);
   const spentMinor = othersMinor + ("minor" in typed ? typed.minor : 0);
@@ -55,14 +53,7 @@ export function AmountField({
 
   return (
     <Field label="Amount" error={error}>
-      <View
-        style={[
-          field.box,
-          styles.box,
-          focused && field.focused,
-          error !== undefined && field.invalid,
-        ]}
-      >
+      <View style={[boxStyle, styles.box]}>
         <View>
           {/* The input spans the box, so an unseen copy of its text shows the symbol where to stand. */}
           <Row
@@ -91,17 +82,13 @@ export function AmountField({
           </Row>
           <TextInput
             {...input}
-            aria-label="Amount"
-            aria-invalid={error !== undefined}
+            {...inputProps}
             inputMode="decimal"
             enterKeyHint="done"
-            autoComplete="off"
+
             allowFontScaling={false}
             placeholder={placeholder}
-            placeholderTextColor={muted}
-            cursorColor={accent}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
+
             style={[field.text, digits, styles.input]}
           />
         </View>

@@ -1,5 +1,10 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import {
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from "react-native";
 import { Announcement } from "./announcement";
 import { Pile, Row } from "./layout";
 import { Text } from "./text";
@@ -27,6 +32,37 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
   );
 }
 
+/** What ties a text input to the box around it, whose border shows the focus and any error. */
+export function useInputBox(
+  label: string,
+  error: string | undefined,
+): {
+  boxStyle: StyleProp<ViewStyle>;
+  inputProps: TextInputProps & { "aria-invalid": boolean };
+} {
+  const styles = useFieldStyles();
+  const { muted, accent } = usePalette();
+  const [focused, setFocused] = useState(false);
+  const invalid = error !== undefined;
+
+  return {
+    boxStyle: [
+      styles.box,
+      focused && styles.focused,
+      invalid && styles.invalid,
+    ],
+    inputProps: {
+      "aria-label": label,
+      "aria-invalid": invalid,
+      autoComplete: "off",
+      placeholderTextColor: muted,
+      cursorColor: accent,
+      onFocus: () => setFocused(true),
+      onBlur: () => setFocused(false),
+    },
+  };
+}
+
 export type InputProps = TextInputProps & {
   label: string;
   error?: string;
@@ -45,27 +81,14 @@ export function Input({
   ...props
 }: InputProps): ReactNode {
   const styles = useFieldStyles();
-  const { muted, accent } = usePalette();
-  const [focused, setFocused] = useState(false);
+  const { boxStyle, inputProps } = useInputBox(label, error);
 
   return (
-    <Row
-      style={[
-        styles.box,
-        focused && styles.focused,
-        error !== undefined && styles.invalid,
-      ]}
-    >
+    <Row style={boxStyle}>
       {before}
       <TextInput
-        autoComplete="off"
         {...props}
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        placeholderTextColor={muted}
-        cursorColor={accent}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        {...inputProps}
         style={[
           styles.text,
           styles.input,

@@ -1,6 +1,7 @@
 import Feather from "@expo/vector-icons/Feather";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { layout } from "./layout";
 import { usePalette } from "./theme";
 import { RADIUS, SIZE, type Tone } from "./tokens";
 
@@ -33,7 +34,7 @@ export function IconTile({
   return (
     <View
       style={[
-        styles.tile,
+        layout.centred,
         { width: size, height: size, borderRadius, backgroundColor },
       ]}
     >
@@ -60,7 +61,3 @@ export function Swatch({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center" },
-});

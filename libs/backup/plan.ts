@@ -11,7 +11,6 @@ export type ImportMode = "merge" | "replace";
 export type Tally = { events: number; expenses: number; categories: number };
 
 export type TotalChange = {
-  eventId: string;
   name: string;
   /** Null for an event that is new to the device. */
   beforeMinor: number | null;
@@ -127,7 +126,6 @@ export function planMerge(
   const totals = [...byId([...device.events, ...put.events]).values()]
     .filter(({ id }) => touched.has(id) || before.get(id) !== after.get(id))
     .map(({ id, name }) => ({
-      eventId: id,
       name,
       beforeMinor: myEvents.has(id) ? (before.get(id) ?? 0) : null,
       afterMinor: after.get(id) ?? 0,

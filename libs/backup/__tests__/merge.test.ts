@@ -7,7 +7,6 @@ import {
   aMarker,
   anEvent,
   anExpense,
-  aPickedFile,
   EVENT_ID,
   NOW,
   someRecords,
@@ -15,29 +14,12 @@ import {
 } from "@/test/builders";
 import { fakeClock } from "@/test/fakes";
 import { installWith } from "@/test/sqlite";
+import { importInto, phones, phoneWith } from "@/test/two-phones";
 import { deletionOf, stampsFor } from "../../changes";
 import { byId } from "../../collections";
-import { AppError } from "../../errors";
-import { planMerge, planReplace } from "../plan";
-import { readBackup } from "../read";
+import { planMerge } from "../plan";
 import { backupToJson, recordsOfEvent } from "../write";
 
-let phones;
-beforeAll(async () => {
-  phones = [await installWith(), await installWith()];
-});
-
-/** One of the two phones, emptied and given these records. */
-async function phoneWith(side, put) {
-  await phones[side].repository.write({ clear: true, put });
-  return phones[side];
-}
-
-const EXPORTS = {
-  json: async ({ repository }) =>
-    backupToJson(aBackup(await repository.records())),
-  db: ({ databaseFile }) => databaseFile.exportCopy(),
-};
 const shareEvent = async ({ repository }) =>
   backupToJson(
     aBackup({
@@ -46,11 +28,6 @@ const shareEvent = async ({ repository }) =>
     }),
   );
 
-async function importInto({ repository, databaseFile }, content, plan) {
-  const { backup } = await readBackup(aPickedFile(content), databaseFile);
-  await repository.write(plan(await repository.records(), backup).changes);
-  return repository.records();
-}
 const merging =
   (now, keepAll = false) =>
   (device, backup) => {
@@ -61,57 +38,6 @@ const merging =
     );
     return planMerge(device, backup, { keep, symbol: null }, now);
   };
-
-describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
-  it("restores identical records", async () => {
-    const target = phones[1];
-    await fc.assert(
-      fc.asyncProperty(anyRecords, async (records) => {
-        expect(
-          await importInto(
-            target,
-            await exportFrom(await phoneWith(0, records)),
-            planReplace,
-          ),
-        ).toEqual(records);
-      }),
-    );
-  });
-
-  it("that is damaged is either refused, or imports as data that can be backed up again", async () => {
-    const records = someRecords({
-      categories: [aCategory()],
-      expenses: [anExpense(), anExpense({ note: "Торт" })],
-      deletions: [aMarker()],
-    });
-    const whole = Buffer.from(await exportFrom(await phoneWith(0, records)));
-    const inUse = [...whole.keys()].filter((index) => whole[index] !== 0);
-    const damage = fc.array(fc.tuple(fc.constantFrom(...inUse), fc.nat(255)), {
-      minLength: 1,
-      maxLength: 3,
-    });
-
-    await fc.assert(
-      fc.asyncProperty(damage, async (hits) => {
-        const bytes = Uint8Array.from(whole);
-        for (const [index, value] of hits) bytes[index] = value;
-        const target = await phoneWith(1, records);
-        const outcome = await importInto(target, bytes, planReplace).catch(
-          (error) => error,
-        );
-
-        if (outcome instanceof AppError) {
-          expect(outcome.problem).not.toBe("write-failed");
-          expect(await target.repository.records()).toEqual(records);
-        } else {
-          expect(
-            await importInto(target, await EXPORTS.json(target), planReplace),
-          ).toEqual(outcome);
-        }
-      }),
-    );
-  });
-});
 
 it("merges twice as it merges once", async () => {
   const sameIds = (records) => ({
