@@ -5,9 +5,9 @@ import { Backdrop } from "@/components/shell/backdrop";
 import { LaunchNotice } from "@/components/shell/launch-notice";
 import { Providers } from "@/components/shell/providers";
 import { useAppFonts } from "@/components/ui/use-app-fonts";
-import { launch, type Launched } from "@/hooks/launch";
-import type { Services } from "@/hooks/use-services";
+import type { Services } from "@/hooks/app/use-services";
 import { explain, type Explanation } from "@/libs/errors";
+import { launch, type Launched } from "@/state/launch";
 
 export type { Services };
 

@@ -3,8 +3,8 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { RouterTheme } from "@/components/shell/router-theme";
 import { PrivacyCover } from "@/components/ui/privacy-cover";
-import { lockedAtom } from "@/hooks/atoms";
-import { useAutoLock } from "@/hooks/use-auto-lock";
+import { useAutoLock } from "@/hooks/lock/use-auto-lock";
+import { lockedAtom } from "@/state/atoms";
 
 /** Every screen but the lock is under `(unlocked)`, so a new one is guarded from the start. */
 export default function LockLayout(): ReactNode {

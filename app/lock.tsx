@@ -4,7 +4,7 @@ import { ForgotPin } from "@/components/lock/forgot-pin";
 import { PinChallenge } from "@/components/lock/pin-challenge";
 import { Mark } from "@/components/ui/mark";
 import { Screen } from "@/components/ui/screen";
-import { lockedAtom } from "@/hooks/atoms";
+import { lockedAtom } from "@/state/atoms";
 
 export default function LockRoute(): ReactNode {
   const setLocked = useSetAtom(lockedAtom);

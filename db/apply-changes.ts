@@ -1,8 +1,8 @@
 import { chunks } from "@/libs/collections";
 import { BATCH_SIZE, trackProgress, type OnProgress } from "@/libs/progress";
 import {
+  assertExpenseCount,
   countRecords,
-  holdExpenseLimit,
   RECORD_KINDS,
   type Changes,
 } from "@/libs/repository";
@@ -37,7 +37,7 @@ export async function applyChanges(
       advance(batch.length);
     }
   }
-  if (put.expenses?.length) holdExpenseLimit(await orm.$count(expenses));
+  if (put.expenses?.length) assertExpenseCount(await orm.$count(expenses));
 
   if (changes.settings) await orm.update(settings).set(changes.settings);
 }

@@ -1,8 +1,8 @@
 import { getTableName } from "drizzle-orm";
-import { checkBackupVersion, FORMAT_TAG } from "@/libs/backup/format";
+import { assertBackupVersion, FORMAT_TAG } from "@/libs/backup/format";
 import { AppError, failAs } from "@/libs/errors";
 import { SCHEMA_VERSION } from "@/libs/records";
-import { holdExpenseLimit } from "@/libs/repository";
+import { assertExpenseCount } from "@/libs/repository";
 import { selectRecords } from "./bulk";
 import {
   ormOn,
@@ -37,7 +37,7 @@ function isWhole(bytes: Uint8Array): boolean {
 }
 
 /** Refuses a file that would run code of its own when it is read. */
-async function checkPlainTables(copy: Connection): Promise<void> {
+async function assertPlainTables(copy: Connection): Promise<void> {
   // Triggers, views and virtual tables are the objects with no pages of their own.
   const active = await copy.query(
     "SELECT 1 FROM sqlite_master WHERE coalesce(rootpage, 0) = 0",
@@ -66,8 +66,8 @@ async function readContents(copy: Connection): Promise<unknown> {
 
   // First, because a newer version may have any other tables.
   const version = await versionOf(copy).catch(failAs("not-a-backup"));
-  checkBackupVersion(version);
-  await checkPlainTables(copy);
+  assertBackupVersion(version);
+  await assertPlainTables(copy);
 
   // The validator refuses a bad value by name, which the integrity check would not.
   await copy.query("PRAGMA ignore_check_constraints = ON");
@@ -87,7 +87,7 @@ async function readContents(copy: Connection): Promise<unknown> {
   }
 
   const orm = ormOn(copy);
-  holdExpenseLimit(await orm.$count(expenses));
+  assertExpenseCount(await orm.$count(expenses));
   const [stored] = await orm
     .select({ currencySymbol: settings.currencySymbol })
     .from(settings);

@@ -1,6 +1,6 @@
 import { TextButton } from "@/components/ui/button";
 import { useFieldStyles } from "@/components/ui/field";
-import { Row } from "@/components/ui/layout";
+import { HStack } from "@/components/ui/layout";
 import { SchemeContext, usePalette } from "@/components/ui/theme";
 import { SIZE, TYPE } from "@/components/ui/tokens";
 import type { DayPickerProps } from "@/libs/ports";
@@ -30,7 +30,7 @@ export function BrowserDayPicker({
   }
 
   return (
-    <Row gap="md" style={[box, focused]}>
+    <HStack gap="md" style={[box, focused]}>
       <input
         type="date"
         aria-label={label}
@@ -48,6 +48,6 @@ export function BrowserDayPicker({
         }}
       />
       <TextButton label="Use this date" onPress={finish} />
-    </Row>
+    </HStack>
   );
 }

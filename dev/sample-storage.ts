@@ -1,7 +1,7 @@
 import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
 import { findByName } from "@/libs/categories";
-import { stampsFor } from "@/libs/changes";
+import { stampsFor } from "@/libs/changes/stamps";
 import { dayOf, shiftDay } from "@/libs/days";
 import { hashPin } from "@/libs/lock/pin-hash";
 import type { KeyValueStore } from "@/libs/ports";

@@ -128,7 +128,7 @@ test.describe("on the narrowest phone", () => {
   const doubleText = (page) =>
     page.evaluate(() => {
       for (const { style, selectorText } of [...document.styleSheets].flatMap(
-        (sheet) => [...sheet.cssRules],
+        (sheet) => [...sheet.cssSchema],
       )) {
         if (selectorText?.startsWith(".r-") && style.fontSize) {
           style.fontSize = `${parseFloat(style.fontSize) * 2}px`;

@@ -1,6 +1,6 @@
 import { byId } from "./collections";
 import { UNCATEGORISED, type Category } from "./records";
-import { foldCase } from "./text";
+import { foldCase } from "./text/fold";
 
 export const SWATCHES = {
   Indigo: "#5B5BD6",
@@ -49,5 +49,22 @@ export function leastUsedColour(categories: readonly Category[]): string {
       .length;
   return Object.values(SWATCHES).reduce((least, colour) =>
     uses(colour) < uses(least) ? colour : least,
+  );
+}
+
+/** The category with this name, or a new one if there is none. */
+export function categoryNamed(
+  name: string,
+  categories: readonly Category[],
+  newId: () => string,
+  now: Date,
+): Category {
+  return (
+    findByName(categories, name) ?? {
+      id: newId(),
+      name,
+      colour: leastUsedColour(categories),
+      createdAt: now.toISOString(),
+    }
   );
 }

@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { counted } from "./text";
+import { counted } from "./text/words";
 
 /** A calendar day, "2027-06-12". It belongs to no time zone. */
 export type Day = string;

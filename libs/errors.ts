@@ -1,5 +1,5 @@
 import { MAX_EXPENSES, MAX_FILE_MEGABYTES } from "./limits";
-import { counted } from "./text";
+import { counted } from "./text/words";
 
 export type Explanation = { title: string; detail?: string };
 

@@ -1,6 +1,6 @@
 import type { DayNames } from "./days";
 import type { BudgetEvent, EventType } from "./records";
-import { dotted } from "./text";
+import { dotted } from "./text/words";
 
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   wedding: "Wedding",

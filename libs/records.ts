@@ -1,7 +1,8 @@
 import * as z from "zod";
 import type { Instant } from "./instants";
 import { MAX_AMOUNT_MINOR, MAX_LENGTH } from "./limits";
-import { fitsLength, foldCase } from "./text";
+import { fitsLength } from "./text/characters";
+import { foldCase } from "./text/fold";
 
 // Forms and imports share these rules, so whatever the app saves it can import.
 
@@ -45,11 +46,11 @@ const id = z.guid("Must be a UUID").toLowerCase();
 const day = z.iso.date("Must be a real date, written YYYY-MM-DD");
 const name = text(MAX_LENGTH.name).min(1, "Enter a name");
 
-export const noteRules = text(MAX_LENGTH.note).transform(
+export const noteSchema = text(MAX_LENGTH.note).transform(
   (value) => value || null,
 );
 
-export const instantRules = z
+export const instantSchema = z
   .string("Must be text")
   // SQL tools write a space for the T, and some leave the colon out of the offset.
   .overwrite((value) =>
@@ -67,35 +68,35 @@ export const instantRules = z
   )
   .regex(CANONICAL_INSTANT, "Must be within the years 0000 to 9999");
 
-export const currencySymbolRules = text(MAX_LENGTH.currencySymbol).refine(
+export const currencySymbolSchema = text(MAX_LENGTH.currencySymbol).refine(
   (value) => !/\p{Nd}|^[\s.,'’+−-]+$/u.test(value),
   "Use a sign or letters, so that it cannot be read as part of an amount",
 );
 
-export const eventRules = z.object({
+export const eventSchema = z.object({
   id,
   name,
   type: z.enum(EVENT_TYPES, `Must be one of ${EVENT_TYPES.join(", ")}`),
   budgetMinor: minorUnits(0, "Cannot be negative"),
   date: day.nullable().default(null),
-  note: noteRules.nullable().default(null),
-  createdAt: instantRules,
-  updatedAt: instantRules,
+  note: noteSchema.nullable().default(null),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
 });
 
-export const expenseRules = z.object({
+export const expenseSchema = z.object({
   id,
   eventId: id,
   name,
   amountMinor: minorUnits(1, "Must be above zero"),
   categoryId: id.nullable().default(null),
   date: day,
-  note: noteRules.nullable().default(null),
-  createdAt: instantRules,
-  updatedAt: instantRules,
+  note: noteSchema.nullable().default(null),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
 });
 
-export const categoryRules = z.object({
+export const categorySchema = z.object({
   id,
   name: text(MAX_LENGTH.categoryName)
     .min(1, "Enter a name")
@@ -106,27 +107,27 @@ export const categoryRules = z.object({
   colour: z
     .string("Must be text")
     .regex(/^#([\da-f]{3}){1,2}$/i, "Must be a hex colour"),
-  createdAt: instantRules,
+  createdAt: instantSchema,
 });
 
 /** What is left of a deleted expense. `id` is the expense's. */
-export const markerRules = z.object({
+export const deletionSchema = z.object({
   id,
   eventId: id,
-  deletedAt: instantRules,
+  deletedAt: instantSchema,
 });
 
 export type EventType = (typeof EVENT_TYPES)[number];
-export type BudgetEvent = z.output<typeof eventRules>;
-export type Expense = z.output<typeof expenseRules>;
-export type Category = z.output<typeof categoryRules>;
-export type Marker = z.output<typeof markerRules>;
+export type BudgetEvent = z.output<typeof eventSchema>;
+export type Expense = z.output<typeof expenseSchema>;
+export type Category = z.output<typeof categorySchema>;
+export type Deletion = z.output<typeof deletionSchema>;
 
 export type Records = {
   categories: Category[];
   events: BudgetEvent[];
   expenses: Expense[];
-  deletions: Marker[];
+  deletions: Deletion[];
 };
 
 export type LockSettings = {

@@ -41,7 +41,7 @@ export type Overview = {
 export type Changes = {
   /** Removes every record. The settings stay. */
   clear?: boolean;
-  /** An event takes its expenses and markers along. A category leaves its expenses uncategorised. */
+  /** An event takes its expenses and deletions along. A category leaves its expenses uncategorised. */
   remove?: Partial<Record<RecordKind, string[]>>;
   /** Adds each record, or overwrites the one that has its id. */
   put?: Partial<Records>;
@@ -67,6 +67,6 @@ export function countRecords(
   );
 }
 
-export function holdExpenseLimit(count: number): void {
+export function assertExpenseCount(count: number): void {
   if (count > MAX_EXPENSES) throw new AppError("too-many-expenses");
 }

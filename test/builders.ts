@@ -1,4 +1,4 @@
-import { firstLaunch } from "../libs/changes";
+import { firstLaunch } from "@/libs/changes/first-launch";
 
 export const NOW = new Date("2027-01-08T12:00:00.000Z");
 export const EARLIER = "2027-01-02T10:00:00.000Z";
@@ -43,7 +43,7 @@ export const aCategory = (fields = {}) => ({
   ...fields,
 });
 
-export const aMarker = (fields = {}) => ({
+export const aDeletion = (fields = {}) => ({
   id: nextId(),
   eventId: EVENT_ID,
   deletedAt: NOW.toISOString(),

@@ -1,13 +1,13 @@
 import { ascending, byId } from "@/libs/collections";
 import { AppError } from "@/libs/errors";
+import { sumOf } from "@/libs/money/totals";
 import { DEFAULT_SETTINGS } from "@/libs/records";
 import {
+  assertExpenseCount,
   countRecords,
-  holdExpenseLimit,
   RECORD_KINDS,
   type Repository,
 } from "@/libs/repository";
-import { sumOf } from "@/libs/totals";
 
 const perKind = (listOf) =>
   Object.fromEntries(RECORD_KINDS.map((kind) => [kind, listOf(kind)]));
@@ -87,7 +87,7 @@ export function createMemoryRepository(): Repository {
         ...byId([...kept[kind], ...(put[kind] ?? [])]).values(),
       ]);
       checkReferences(next);
-      holdExpenseLimit(next.expenses.length);
+      assertExpenseCount(next.expenses.length);
       records = next;
       settings = { ...settings, ...changed };
       if (countRecords(put) > 0) onProgress?.(1);

@@ -1,10 +1,10 @@
-import { eventExpensesAfter } from "@/libs/changes";
 import { byId } from "@/libs/collections";
 import { MAX_AMOUNT_MINOR, MAX_EXPENSES } from "@/libs/limits";
 import { DEFAULT_SETTINGS } from "@/libs/records";
+import { eventExpensesAfter } from "@/libs/view/expense-list";
 import {
   aCategory,
-  aMarker,
+  aDeletion,
   anEvent,
   anExpense,
   EVENT_ID,
@@ -34,7 +34,7 @@ const records = someRecords({
   categories: [music],
   events: [anEvent(), trip],
   expenses: [band, cake, train],
-  deletions: [aMarker()],
+  deletions: [aDeletion()],
 });
 
 describe.each([
@@ -76,7 +76,9 @@ describe.each([
     expect(await repository.latestExpenses(1)).toEqual([edited]);
 
     await repository.write({
-      put: { deletions: [aMarker({ deletedAt: "2027-03-01T00:00:00.000Z" })] },
+      put: {
+        deletions: [aDeletion({ deletedAt: "2027-03-01T00:00:00.000Z" })],
+      },
     });
     expect(await eventNames()).toEqual(["Garden wedding", "Lisbon trip"]);
   });
@@ -92,7 +94,7 @@ describe.each([
     expect(await repository.expensesOf(EVENT_ID)).toEqual([band, cake]);
   });
 
-  it("removes an event with its expenses and markers", async () => {
+  it("removes an event with its expenses and deletions", async () => {
     await repository.write({ remove: { events: [EVENT_ID] } });
     expect(await repository.records()).toEqual({
       categories: [music],

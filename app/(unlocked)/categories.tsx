@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { CategoryList } from "@/components/categories/category-list";
 import { IconButton } from "@/components/ui/button";
 import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
-import { routes } from "@/hooks/routes";
+import { routes } from "@/libs/routes";
 
 export default function CategoriesRoute(): ReactNode {
   return (

@@ -4,7 +4,7 @@ import { EventList } from "@/components/events/event-list";
 import { EventsHeader } from "@/components/events/events-header";
 import { FloatingButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
-import { routes } from "@/hooks/routes";
+import { routes } from "@/libs/routes";
 
 export default function EventsRoute(): ReactNode {
   return (

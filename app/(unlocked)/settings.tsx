@@ -6,7 +6,7 @@ import {
   PinGroup,
 } from "@/components/settings/settings-groups";
 import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
-import { useLongTask } from "@/hooks/use-task";
+import { useLongTask } from "@/hooks/app/use-task";
 
 export default function SettingsRoute(): ReactNode {
   const backupTask = useLongTask();

@@ -4,15 +4,18 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FailureNote } from "@/components/ui/failure-note";
-import { Pile } from "@/components/ui/layout";
+import { VStack } from "@/components/ui/layout";
 import { Group, ListRow } from "@/components/ui/list";
 import { JobProgress } from "@/components/ui/progress-bar";
 import { SPACE } from "@/components/ui/tokens";
-import { stagedImportAtom } from "@/hooks/atoms";
-import { routes } from "@/hooks/routes";
-import { useExports } from "@/hooks/use-exports";
-import { useDropImportOnLeave, useStageImport } from "@/hooks/use-stage-import";
-import type { LongTask } from "@/hooks/use-task";
+import type { LongTask } from "@/hooks/app/use-task";
+import { useExports } from "@/hooks/backup/use-exports";
+import {
+  useDropImportOnLeave,
+  useStageImport,
+} from "@/hooks/backup/use-stage-import";
+import { routes } from "@/libs/routes";
+import { stagedImportAtom } from "@/state/atoms";
 
 /** The three rows share one task, so only one of them runs at a time. */
 export function BackupGroup({ task }: { task: LongTask }): ReactNode {
@@ -64,13 +67,13 @@ export function BackupStatus({ task }: { task: LongTask }): ReactNode {
   if (job.progress === null && !failure) return null;
 
   return (
-    <Pile style={[styles.status, { marginBottom }]}>
+    <VStack style={[styles.status, { marginBottom }]}>
       {job.progress === null ? (
         <FailureNote failure={failure} />
       ) : (
         <JobProgress {...job} />
       )}
-    </Pile>
+    </VStack>
   );
 }
 

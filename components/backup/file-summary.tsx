@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { Figure } from "@/components/ui/figure";
 import { IconTile } from "@/components/ui/icon";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
-import { useServices } from "@/hooks/use-services";
+import { useServices } from "@/hooks/app/use-services";
 import type { BackupFile } from "@/libs/backup/format";
 import { dayOf } from "@/libs/days";
-import { counted, dotted, formatCount, nounFor } from "@/libs/text";
+import { counted, dotted, formatCount, nounFor } from "@/libs/text/words";
 
 export function FileSummary({
   file: { name, kind, backup },
@@ -28,9 +28,9 @@ export function FileSummary({
 
   return (
     <>
-      <Row gap="md">
+      <HStack gap="md">
         <IconTile name={kind === "db" ? "database" : "file-text"} />
-        <Pile fill gap="hair">
+        <VStack fill gap="hair">
           <Text type="strong" numberOfLines={2}>
             {name}
           </Text>
@@ -40,11 +40,11 @@ export function FileSummary({
               exported,
             )}
           </Text>
-        </Pile>
-      </Row>
-      <Row>
+        </VStack>
+      </HStack>
+      <HStack>
         {Object.entries(counts).map(([noun, count]) => (
-          <Pile
+          <VStack
             key={noun}
             fill
             accessible
@@ -57,9 +57,9 @@ export function FileSummary({
             <Figure type="caption" tone="muted">
               {nounFor(count, noun)}
             </Figure>
-          </Pile>
+          </VStack>
         ))}
-      </Row>
+      </HStack>
     </>
   );
 }

@@ -1,22 +1,24 @@
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { Button, TextButton } from "@/components/ui/button";
-import { Pile } from "@/components/ui/layout";
+import { VStack } from "@/components/ui/layout";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { JobProgress } from "@/components/ui/progress-bar";
 import { showToast } from "@/components/ui/toast";
-import type { ReadyImport } from "@/hooks/atoms";
-import { stagedImportAtom } from "@/hooks/atoms";
-import { useCommit } from "@/hooks/use-commit";
-import { useGoBack } from "@/hooks/use-go-back";
-import { useChooseForImport, useImportPlans } from "@/hooks/use-import-plans";
-import { useMoney } from "@/hooks/use-overview";
-import { useLongTask } from "@/hooks/use-task";
+import { useGoBack } from "@/hooks/app/use-go-back";
+import { useLongTask } from "@/hooks/app/use-task";
+import {
+  useChooseForImport,
+  useImportPlans,
+} from "@/hooks/backup/use-import-plans";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useMoney } from "@/hooks/data/use-overview";
 import { describeResult } from "@/libs/backup/describe";
 import { symbolsClash } from "@/libs/backup/plan";
 import { toggled } from "@/libs/collections";
 import type { OnProgress } from "@/libs/progress";
 import type { Records } from "@/libs/records";
+import { stagedImportAtom, type ReadyImport } from "@/state/atoms";
 import { FileSummary } from "./file-summary";
 import { MergeDetails } from "./merge-details";
 import { ModeOption } from "./mode-option";
@@ -74,7 +76,7 @@ export function ImportPreview({
         }
       >
         <FileSummary file={file} />
-        <Pile role="radiogroup" aria-label="How to import">
+        <VStack role="radiogroup" aria-label="How to import">
           {plans.map((option) => (
             <ModeOption
               key={option.mode}
@@ -83,7 +85,7 @@ export function ImportPreview({
               onPress={() => choose({ mode: option.mode })}
             />
           ))}
-        </Pile>
+        </VStack>
         {clash && (
           <SymbolChoice
             mine={symbol}

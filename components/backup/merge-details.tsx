@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Figure } from "@/components/ui/figure";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
-import { useMoney } from "@/hooks/use-overview";
+import { useMoney } from "@/hooks/data/use-overview";
 import type { Disputed } from "@/libs/backup/merge";
 import type { ImportPlan, TotalChange } from "@/libs/backup/plan";
 
@@ -20,14 +20,19 @@ function TotalRow({ name, beforeMinor, afterMinor }: TotalChange): ReactNode {
   const money = useMoney();
   const before = beforeMinor === null ? "New" : money.format(beforeMinor);
   return (
-    <Row accessible spread wrap style={[useListStyles().divided, styles.row]}>
+    <HStack
+      accessible
+      spread
+      wrap
+      style={[useListStyles().divided, styles.row]}
+    >
       <Text numberOfLines={1} style={layout.shrink}>
         {name}
       </Text>
       <Figure type="chip" tone="muted">
         {before} → <Text type="strong">{money.format(afterMinor)}</Text>
       </Figure>
-    </Row>
+    </HStack>
   );
 }
 
@@ -38,20 +43,20 @@ function DisputedRow({
   onToggle,
 }: Disputed & { kept: boolean; onToggle(): void }): ReactNode {
   return (
-    <Row style={[useListStyles().divided, styles.row]}>
-      <Pile fill gap="hair">
-        <Row wrap>
+    <HStack style={[useListStyles().divided, styles.row]}>
+      <VStack fill gap="hair">
+        <HStack wrap>
           <Text numberOfLines={1} style={layout.shrink}>
             {expense.name}
           </Text>
           <Figure type="strong">
             {useMoney().format(expense.amountMinor)}
           </Figure>
-        </Row>
+        </HStack>
         <Text type="caption" tone="muted">
           {kept ? "Will be kept" : FATES[deletedBy]}
         </Text>
-      </Pile>
+      </VStack>
       <Chip
         role="checkbox"
         icon={kept ? "check-square" : "square"}
@@ -60,7 +65,7 @@ function DisputedRow({
         chosen={kept}
         onPress={onToggle}
       />
-    </Row>
+    </HStack>
   );
 }
 
@@ -108,7 +113,7 @@ export function MergeDetails({
         ...section("Deleted expenses", plan.disputed),
       ]}
       renderItem={renderItem}
-      ListHeaderComponent={<Pile gap="gutter">{children}</Pile>}
+      ListHeaderComponent={<VStack gap="gutter">{children}</VStack>}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useChipStyles } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
-import { Pile } from "@/components/ui/layout";
+import { VStack } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
@@ -38,12 +38,12 @@ export function ModeOption({
         name={chosen ? "check-circle" : "circle"}
         tone={chosen ? "accent" : "muted"}
       />
-      <Pile fill gap="hair">
+      <VStack fill gap="hair">
         <Text type="strong">{NAMES[plan.mode]}</Text>
         <Text type="caption" tone={losesEvents ? "danger" : "muted"}>
           {description}
         </Text>
-      </Pile>
+      </VStack>
     </Tappable>
   );
 }

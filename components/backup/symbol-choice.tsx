@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
-import { Row } from "@/components/ui/layout";
+import { HStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 
 type Props = {
@@ -25,7 +25,7 @@ export function SymbolChoice({
         This device uses {shown(mine)} and the file uses {shown(theirs)}.
         Amounts are not converted.
       </Text>
-      <Row wrap role="radiogroup" aria-label="Currency symbol">
+      <HStack wrap role="radiogroup" aria-label="Currency symbol">
         {[mine, theirs].map((symbol) => (
           <Chip
             key={symbol}
@@ -35,7 +35,7 @@ export function SymbolChoice({
             onPress={() => onChoose(symbol)}
           />
         ))}
-      </Row>
+      </HStack>
     </Field>
   );
 }

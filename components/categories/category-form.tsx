@@ -2,15 +2,15 @@ import { useState, type ReactNode } from "react";
 import { DeleteButton } from "@/components/ui/delete-button";
 import { TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
-import { routes } from "@/hooks/routes";
-import { useCommit } from "@/hooks/use-commit";
-import { useForm } from "@/hooks/use-form";
-import { useCategories, useCategoryUse } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import { categoryNamed } from "@/libs/changes";
-import { categoryFormRules, type CategoryFields } from "@/libs/forms/settings";
+import { useServices } from "@/hooks/app/use-services";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
+import { useForm } from "@/hooks/forms/use-form";
+import { categoryNamed } from "@/libs/categories";
+import { categoryFormSchema, type CategoryFields } from "@/libs/forms/settings";
 import type { Category } from "@/libs/records";
-import { counted } from "@/libs/text";
+import { routes } from "@/libs/routes";
+import { counted } from "@/libs/text/words";
 import { ColourField } from "./colour-field";
 
 export function CategoryForm({ category }: { category?: Category }): ReactNode {
@@ -24,7 +24,7 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
   const form = useForm({
     title: category ? "Edit category" : "New category",
     href: routes.categoryForm(category?.id),
-    rules: categoryFormRules(categories.filter(({ id }) => id !== start.id)),
+    schema: categoryFormSchema(categories.filter(({ id }) => id !== start.id)),
     initial: () => ({ name: start.name, colour: start.colour }),
   });
 

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { Swatch } from "@/components/ui/icon";
 import { Group, ListRow } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
-import { routes } from "@/hooks/routes";
-import { useCategories, useCategoryUse } from "@/hooks/use-overview";
-import { counted, spoken } from "@/libs/text";
+import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
+import { routes } from "@/libs/routes";
+import { counted, spoken } from "@/libs/text/words";
 
 export function CategoryList(): ReactNode {
   const categories = useCategories();

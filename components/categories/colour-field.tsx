@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { RADIUS, SIZE } from "@/components/ui/tokens";
 import { SWATCHES } from "@/libs/categories";
@@ -20,9 +20,9 @@ export function ColourField({
   const chosen = value.toUpperCase();
   return (
     <Field label="Colour">
-      <Pile gap="md" role="radiogroup" aria-label="Colour">
+      <VStack gap="md" role="radiogroup" aria-label="Colour">
         {ROWS.map((row, index) => (
-          <Row key={index} spread gap="xs">
+          <HStack key={index} spread gap="xs">
             {row.map(([name, colour]) => (
               <Tappable
                 key={name}
@@ -41,9 +41,9 @@ export function ColourField({
                 )}
               </Tappable>
             ))}
-          </Row>
+          </HStack>
         ))}
-      </Pile>
+      </VStack>
     </Field>
   );
 }

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from "react";
 import { IconButton } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/screen";
 import { useSmallPhone } from "@/components/ui/use-small-phone";
-import { routes } from "@/hooks/routes";
-import { useServices } from "@/hooks/use-services";
-import { useToday } from "@/hooks/use-today";
+import { useServices } from "@/hooks/app/use-services";
+import { useToday } from "@/hooks/app/use-today";
 import { distanceTo } from "@/libs/days";
 import { typeAndDate } from "@/libs/event-types";
 import type { BudgetEvent } from "@/libs/records";
-import { dotted } from "@/libs/text";
+import { routes } from "@/libs/routes";
+import { dotted } from "@/libs/text/words";
 import { ShareSheet } from "./share-sheet";
 
 export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {

@@ -1,8 +1,8 @@
 import { TabList, Tabs, TabSlot, TabTrigger } from "expo-router/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { routes } from "@/hooks/routes";
 import type { EventSummary } from "@/libs/repository";
+import { routes } from "@/libs/routes";
 import { OpenEventContext } from "./event-context";
 import { PinnedSummary } from "./pinned-summary";
 import { useCollapse } from "./use-collapse";

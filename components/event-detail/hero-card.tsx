@@ -5,13 +5,18 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { Figure } from "@/components/ui/figure";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE, type Tone } from "@/components/ui/tokens";
-import { useMoney } from "@/hooks/use-overview";
-import { balanceOf, headline, headlineInFull, usedLabel } from "@/libs/totals";
+import { useMoney } from "@/hooks/data/use-overview";
+import {
+  balanceOf,
+  headline,
+  headlineInFull,
+  usedLabel,
+} from "@/libs/money/balance";
 import { useOpenEvent } from "./event-context";
 import { COMPACT_HEIGHT } from "./use-collapse";
 
@@ -25,14 +30,14 @@ function Stat({
   tone: Tone;
 }): ReactNode {
   return (
-    <Pile accessible fill gap="hair">
+    <VStack accessible fill gap="hair">
       <Figure type="caption" tone={tone}>
         {label}
       </Figure>
       <Figure type="header" tone={tone}>
         {amount}
       </Figure>
-    </Pile>
+    </VStack>
   );
 }
 
@@ -79,12 +84,12 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
         style={[styles.full, fading]}
       >
         <View accessible>
-          <Row spread wrap>
+          <HStack spread wrap>
             <Text type="caption" tone={ink}>
               {used ? "Remaining" : "Total spent"}
             </Text>
             {badge}
-          </Row>
+          </HStack>
           <Figure type="heroFigure" tone={emphasis}>
             {used ? headline(balance, money) : spent}
           </Figure>
@@ -97,14 +102,14 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
               tone={emphasis}
               track={over ? "dangerTint" : "heroTrack"}
             />
-            <Row gap="md">
+            <HStack gap="md">
               <Stat label="Total spent" amount={spent} tone={ink} />
               <Stat
                 label="Budget"
                 amount={money.format(event.budgetMinor)}
                 tone={ink}
               />
-            </Row>
+            </HStack>
           </>
         ) : (
           <Text type="chip" tone={ink}>
@@ -113,12 +118,12 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
         )}
       </Animated.View>
       {compact && (
-        <Row accessible style={styles.line}>
+        <HStack accessible style={styles.line}>
           <Figure type="header" tone={emphasis} style={layout.fill}>
             {used ? headlineInFull(balance, money) : `${spent} spent`}
           </Figure>
           {badge}
-        </Row>
+        </HStack>
       )}
     </Animated.View>
   );

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
-import { Unloaded } from "@/components/ui/notice";
-import { useSpending, type Spending } from "@/hooks/use-spending";
+import { QueryFallback } from "@/components/ui/notice";
+import { useSpending, type Spending } from "@/hooks/data/use-spending";
 import { useOpenEvent } from "./event-context";
 
 /** Shows a tab once the open event's expenses are read. */
@@ -15,7 +15,7 @@ export function LoadedTab({
   if (spending) return <Tab {...spending} />;
   return (
     <View style={{ paddingTop: collapse.inset }}>
-      <Unloaded query={query} />
+      <QueryFallback query={query} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { FailureNote } from "@/components/ui/failure-note";
-import { layout, Pile } from "@/components/ui/layout";
+import { layout, VStack } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list";
 import { Sheet } from "@/components/ui/overlay";
 import { JobProgress } from "@/components/ui/progress-bar";
-import { useExports } from "@/hooks/use-exports";
-import { useLongTask } from "@/hooks/use-task";
+import { useLongTask } from "@/hooks/app/use-task";
+import { useExports } from "@/hooks/backup/use-exports";
 import type { BudgetEvent } from "@/libs/records";
 
 const WAYS = [
@@ -53,10 +53,10 @@ export function ShareSheet({
           }
         />
       ))}
-      <Pile style={layout.gutters}>
+      <VStack style={layout.gutters}>
         <JobProgress label="Preparing the file…" progress={task.progress} />
         <FailureNote failure={task.failure} />
-      </Pile>
+      </VStack>
     </Sheet>
   );
 }

@@ -2,20 +2,25 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { Figure } from "@/components/ui/figure";
 import { Icon, IconTile } from "@/components/ui/icon";
-import { Pile, Row } from "@/components/ui/layout";
+import { HStack, VStack } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
-import { routes } from "@/hooks/routes";
-import { useReadAhead } from "@/hooks/use-expenses";
-import { useMoney } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
+import { useServices } from "@/hooks/app/use-services";
+import { useReadAhead } from "@/hooks/data/use-expenses";
+import { useMoney } from "@/hooks/data/use-overview";
 import { typeAndDate } from "@/libs/event-types";
+import {
+  balanceOf,
+  headline,
+  headlineInFull,
+  usedLabel,
+} from "@/libs/money/balance";
 import type { EventSummary } from "@/libs/repository";
-import { spoken } from "@/libs/text";
-import { balanceOf, headline, headlineInFull, usedLabel } from "@/libs/totals";
+import { routes } from "@/libs/routes";
+import { spoken } from "@/libs/text/words";
 import { EVENT_ICONS } from "./event-icons";
 
 const TONES = { within: "text", over: "danger", "no-budget": "muted" } as const;
@@ -56,20 +61,20 @@ export const EventCard = memo(function EventCard({
       onPress={() => router.navigate(routes.event(event.id))}
       style={styles.card}
     >
-      <Row gap="md">
+      <HStack gap="md">
         <IconTile name={EVENT_ICONS[event.type]} />
-        <Pile fill gap="hair">
+        <VStack fill gap="hair">
           <Text type="header" numberOfLines={1}>
             {event.name}
           </Text>
           <Text type="caption" tone="muted">
             {about}
           </Text>
-        </Pile>
+        </VStack>
         <Icon name="chevron-right" tone="muted" />
-      </Row>
-      <Pile>
-        <Row spread wrap>
+      </HStack>
+      <VStack>
+        <HStack spread wrap>
           <Figure
             type={used ? "cardFigure" : "header"}
             tone={TONES[balance.standing]}
@@ -85,18 +90,18 @@ export const EventCard = memo(function EventCard({
               {used}
             </Text>
           )}
-        </Row>
+        </HStack>
         <ProgressBar
           key={event.id}
           label="Budget used"
           fraction={balance.fill}
           tone={balance.standing === "over" ? "danger" : "accent"}
         />
-        <Row spread wrap>
+        <HStack spread wrap>
           <Stat label="Spent" amount={spent} />
           {budget && <Stat label="Budget" amount={budget} />}
-        </Row>
-      </Pile>
+        </HStack>
+      </VStack>
     </Tappable>
   );
 });

@@ -5,19 +5,19 @@ import { Calendar, DayInput } from "@/components/ui/day-input";
 import { DeleteButton } from "@/components/ui/delete-button";
 import { enterMovesOn, Field, TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
-import { routes } from "@/hooks/routes";
-import { useCommit } from "@/hooks/use-commit";
-import { useForm } from "@/hooks/use-form";
-import { useMoney } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import { stampsFor } from "@/libs/changes";
+import { useServices } from "@/hooks/app/use-services";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useMoney } from "@/hooks/data/use-overview";
+import { useForm } from "@/hooks/forms/use-form";
+import { stampsFor } from "@/libs/changes/stamps";
 import {
-  eventFormRules,
+  eventFormSchema,
   eventInput,
   type EventFields,
 } from "@/libs/forms/event";
 import type { EventSummary } from "@/libs/repository";
-import { counted } from "@/libs/text";
+import { routes } from "@/libs/routes";
+import { counted } from "@/libs/text/words";
 import { TypeTiles } from "./type-tiles";
 
 export function EventForm({ event }: { event?: EventSummary }): ReactNode {
@@ -29,7 +29,7 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
   const form = useForm({
     title: event ? "Edit event" : "New event",
     href: routes.eventForm(event?.id),
-    rules: eventFormRules(money),
+    schema: eventFormSchema(money),
     initial: () => eventInput(event, money),
   });
   const { type, date } = form.values;

@@ -3,9 +3,9 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Notice } from "@/components/ui/notice";
 import { ScreenBody, useListPadding } from "@/components/ui/screen";
-import { routes } from "@/hooks/routes";
-import { useEvents } from "@/hooks/use-overview";
+import { useEvents } from "@/hooks/data/use-overview";
 import type { EventSummary } from "@/libs/repository";
+import { routes } from "@/libs/routes";
 import { EventCard } from "./event-card";
 import { ResumeOffers } from "./resume-offers";
 

@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/ui/button";
-import { layout, Row } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
-import { routes } from "@/hooks/routes";
+import { routes } from "@/libs/routes";
 
 export function EventsHeader(): ReactNode {
   return (
-    <Row style={styles.header}>
+    <HStack style={styles.header}>
       <Text
         role="heading"
         type="pageTitle"
@@ -23,7 +23,7 @@ export function EventsHeader(): ReactNode {
         label="Settings"
         onPress={() => router.navigate(routes.settings)}
       />
-    </Row>
+    </HStack>
   );
 }
 

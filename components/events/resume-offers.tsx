@@ -2,25 +2,25 @@ import { router } from "expo-router";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { IconButton, TextButton } from "@/components/ui/button";
-import { Pile, Row } from "@/components/ui/layout";
+import { HStack, VStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
-import { draftsAtom, stagedImportAtom } from "@/hooks/atoms";
-import { routes } from "@/hooks/routes";
+import { routes } from "@/libs/routes";
+import { draftsAtom, stagedImportAtom } from "@/state/atoms";
 
 type Props = { title: string; hint: string; href: string; onDiscard(): void };
 
 function Offer({ title, hint, href, onDiscard }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Row wrap spread gap="xs" style={styles.offer}>
-      <Pile gap="hair" style={styles.words}>
+    <HStack wrap spread gap="xs" style={styles.offer}>
+      <VStack gap="hair" style={styles.words}>
         <Text type="strong">{title}</Text>
         <Text type="caption" tone="muted" numberOfLines={2}>
           {hint}
         </Text>
-      </Pile>
+      </VStack>
       <TextButton
         bold
         label="Resume"
@@ -34,7 +34,7 @@ function Offer({ title, hint, href, onDiscard }: Props): ReactNode {
         accessibilityHint={title}
         onPress={onDiscard}
       />
-    </Row>
+    </HStack>
   );
 }
 

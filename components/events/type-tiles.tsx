@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useChipStyles } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
-import { layout, Row } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
@@ -22,7 +22,7 @@ export function TypeTiles({
   const { chosen } = useChipStyles();
   return (
     <Field label="Type">
-      <Row wrap role="radiogroup" aria-label="Type" style={styles.tiles}>
+      <HStack wrap role="radiogroup" aria-label="Type" style={styles.tiles}>
         {EVENT_TYPES.map((type) => {
           const tone = type === value ? "accent" : "text";
           return (
@@ -41,7 +41,7 @@ export function TypeTiles({
             </Tappable>
           );
         })}
-      </Row>
+      </HStack>
     </Field>
   );
 }

@@ -1,13 +1,13 @@
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Field, useFieldStyles, useInputBox } from "@/components/ui/field";
 import { Figure } from "@/components/ui/figure";
-import { layout, Row } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { SPACE, TYPE } from "@/components/ui/tokens";
-import type { FieldBinding } from "@/hooks/use-form";
-import { useMoney } from "@/hooks/use-overview";
-import { balanceOf } from "@/libs/totals";
+import { useMoney } from "@/hooks/data/use-overview";
+import type { FieldBinding } from "@/hooks/forms/use-form";
+import { balanceOf } from "@/libs/money/balance";
 
 /** This many characters fit on the narrowest phone at full size. */
 const ROOM = 9;
@@ -56,7 +56,7 @@ export function AmountField({
       <View style={[boxStyle, styles.box]}>
         <View>
           {/* The input spans the box, so an unseen copy of its text shows the symbol where to stand. */}
-          <Row
+          <HStack
             aria-hidden
             gap="xs"
             style={[StyleSheet.absoluteFill, layout.centred]}
@@ -79,7 +79,7 @@ export function AmountField({
               {input.value || placeholder}
             </Text>
             <View style={styles.side} />
-          </Row>
+          </HStack>
           <TextInput
             {...input}
             {...inputProps}

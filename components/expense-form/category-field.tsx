@@ -2,15 +2,15 @@ import { useState, type ReactNode } from "react";
 import { TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Field, Input } from "@/components/ui/field";
-import { Row } from "@/components/ui/layout";
-import { useCommit } from "@/hooks/use-commit";
-import type { Form } from "@/hooks/use-form";
-import { useCategories } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import { useTask } from "@/hooks/use-task";
-import { categoryNamed } from "@/libs/changes";
+import { HStack } from "@/components/ui/layout";
+import { useServices } from "@/hooks/app/use-services";
+import { useTask } from "@/hooks/app/use-task";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useCategories } from "@/hooks/data/use-overview";
+import type { Form } from "@/hooks/forms/use-form";
+import { categoryNamed } from "@/libs/categories";
 import type { ExpenseFields, ExpenseInput } from "@/libs/forms/expense";
-import { categoryRules } from "@/libs/records";
+import { categorySchema } from "@/libs/records";
 
 type Props = { form: Form<ExpenseInput, ExpenseFields> };
 
@@ -21,7 +21,7 @@ function NewCategoryInput({ form }: Props): ReactNode {
   const task = useTask();
   const [tried, setTried] = useState(false);
 
-  const name = categoryRules.shape.name.safeParse(form.values.newCategory);
+  const name = categorySchema.shape.name.safeParse(form.values.newCategory);
   const error =
     (tried ? name.error?.issues[0]?.message : form.errorOf("newCategory")) ??
     task.failure?.title;
@@ -57,7 +57,7 @@ export function CategoryField({ form }: Props): ReactNode {
 
   return (
     <Field label="Category">
-      <Row wrap role="group" aria-label="Category">
+      <HStack wrap role="group" aria-label="Category">
         {useCategories().map(({ id, name, colour }) => (
           <Chip
             key={id}
@@ -80,7 +80,7 @@ export function CategoryField({ form }: Props): ReactNode {
             onPress={() => form.set({ newCategory: "" })}
           />
         )}
-      </Row>
+      </HStack>
       {newCategory !== null && <NewCategoryInput form={form} />}
     </Field>
   );

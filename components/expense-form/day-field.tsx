@@ -2,10 +2,10 @@ import { useState, type ReactNode } from "react";
 import { Chip } from "@/components/ui/chip";
 import { Calendar } from "@/components/ui/day-input";
 import { Field } from "@/components/ui/field";
-import { Row } from "@/components/ui/layout";
-import { useServices } from "@/hooks/use-services";
+import { HStack } from "@/components/ui/layout";
+import { useServices } from "@/hooks/app/use-services";
 import { shiftDay, type Day } from "@/libs/days";
-import { spoken } from "@/libs/text";
+import { spoken } from "@/libs/text/words";
 
 type Props = {
   value: Day;
@@ -27,7 +27,7 @@ export function DayField({ value, today, error, onChange }: Props): ReactNode {
 
   return (
     <Field label="Date" error={error}>
-      <Row wrap role="group" aria-label="Date">
+      <HStack wrap role="group" aria-label="Date">
         {recent.map((day) => (
           <Chip
             key={day}
@@ -45,7 +45,7 @@ export function DayField({ value, today, error, onChange }: Props): ReactNode {
           chosen={picked !== null}
           onPress={() => setPicking(!picking)}
         />
-      </Row>
+      </HStack>
       {picking && (
         <Calendar
           label="Date"

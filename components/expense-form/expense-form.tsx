@@ -4,20 +4,20 @@ import { Announcement } from "@/components/ui/announcement";
 import { Button, TextButton } from "@/components/ui/button";
 import { enterMovesOn, TextField } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
-import { Pile } from "@/components/ui/layout";
-import { routes } from "@/hooks/routes";
-import { useForm } from "@/hooks/use-form";
-import { useMoney } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import type { Spending } from "@/hooks/use-spending";
+import { VStack } from "@/components/ui/layout";
+import { useServices } from "@/hooks/app/use-services";
+import { useMoney } from "@/hooks/data/use-overview";
+import type { Spending } from "@/hooks/data/use-spending";
+import { useForm } from "@/hooks/forms/use-form";
 import { dayOf } from "@/libs/days";
 import {
-  expenseFormRules,
+  expenseFormSchema,
   expenseInput,
   type ExpenseFields,
 } from "@/libs/forms/expense";
+import { sumOf } from "@/libs/money/totals";
 import type { BudgetEvent, Expense } from "@/libs/records";
-import { sumOf } from "@/libs/totals";
+import { routes } from "@/libs/routes";
 import { AmountField } from "./amount-field";
 import { CategoryField } from "./category-field";
 import { DayField } from "./day-field";
@@ -36,7 +36,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
   const form = useForm({
     title: expense ? "Edit expense" : "New expense",
     href: routes.expenseForm(event.id, expense?.id),
-    rules: expenseFormRules(money),
+    schema: expenseFormSchema(money),
     initial: () => expenseInput(expense ?? { id: newId(), date: today }, money),
   });
 
@@ -105,7 +105,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
       footer={footer}
       right={justAdded && <TextButton bold label="Done" onPress={form.leave} />}
     >
-      <Pile gap="xs">
+      <VStack gap="xs">
         <TextField
           label="Name"
           placeholder="What was it for?"
@@ -118,7 +118,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
           typed={name === expense?.name ? "" : name}
           onPick={repeat}
         />
-      </Pile>
+      </VStack>
       <AmountField
         budgetMinor={event.budgetMinor}
         othersMinor={othersMinor}

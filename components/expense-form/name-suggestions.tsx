@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Chip } from "@/components/ui/chip";
-import { Row } from "@/components/ui/layout";
-import { usePastExpenses } from "@/hooks/use-expenses";
-import { useLabelOf } from "@/hooks/use-overview";
+import { HStack } from "@/components/ui/layout";
+import { usePastExpenses } from "@/hooks/data/use-expenses";
+import { useLabelOf } from "@/hooks/data/use-overview";
 import type { Expense } from "@/libs/records";
-import { dotted } from "@/libs/text";
-import { namesakesOf } from "@/libs/view/search";
+import { dotted } from "@/libs/text/words";
+import { suggestionsFor } from "@/libs/view/search";
 
 const MOST_SUGGESTIONS = 4;
 
@@ -17,7 +17,7 @@ export function NameSuggestions({ eventId, typed, onPick }: Props): ReactNode {
   const past = usePastExpenses(eventId);
   const settled = useDeferredValue(typed);
   const suggestions = useMemo(
-    () => namesakesOf(settled, past, MOST_SUGGESTIONS),
+    () => suggestionsFor(settled, past, MOST_SUGGESTIONS),
     [settled, past],
   );
   if (suggestions.length === 0) return null;
@@ -28,7 +28,7 @@ export function NameSuggestions({ eventId, typed, onPick }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
     >
-      <Row role="group" aria-label="Used before">
+      <HStack role="group" aria-label="Used before">
         {suggestions.map((expense) => (
           <Chip
             key={expense.id}
@@ -40,7 +40,7 @@ export function NameSuggestions({ eventId, typed, onPick }: Props): ReactNode {
             onPress={() => onPick(expense)}
           />
         ))}
-      </Row>
+      </HStack>
     </ScrollView>
   );
 }

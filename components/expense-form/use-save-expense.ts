@@ -1,9 +1,10 @@
 import { showToast } from "@/components/ui/toast";
-import { useCommit } from "@/hooks/use-commit";
-import { useCategories } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import type { Spending } from "@/hooks/use-spending";
-import { categoryNamed, stampsFor } from "@/libs/changes";
+import { useServices } from "@/hooks/app/use-services";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useCategories } from "@/hooks/data/use-overview";
+import type { Spending } from "@/hooks/data/use-spending";
+import { categoryNamed } from "@/libs/categories";
+import { stampsFor } from "@/libs/changes/stamps";
 import type { ExpenseFields } from "@/libs/forms/expense";
 import type { Expense } from "@/libs/records";
 import { applyFilter, NO_FILTER } from "@/libs/view/filter";

@@ -15,13 +15,13 @@ import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
 import { Figure } from "@/components/ui/figure";
-import { layout, Row } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { useListPadding } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
-import { useLabelOf, useMoney } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import { useToday } from "@/hooks/use-today";
+import { useServices } from "@/hooks/app/use-services";
+import { useToday } from "@/hooks/app/use-today";
+import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
 import type { Expense } from "@/libs/records";
 import {
   isExpense,
@@ -80,7 +80,7 @@ export function ExpenseList({
   }: ListRenderItemInfo<ListItem>): ReactElement {
     if (!isExpense(item)) {
       return (
-        <Row
+        <HStack
           spread
           accessible
           role="heading"
@@ -92,7 +92,7 @@ export function ExpenseList({
           <Figure type="label" tone="muted">
             {money.format(item.subtotalMinor)}
           </Figure>
-        </Row>
+        </HStack>
       );
     }
     return (

@@ -2,17 +2,17 @@ import { router } from "expo-router";
 import { memo, useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/ui/figure";
-import { Pile } from "@/components/ui/layout";
+import { VStack } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { RADIUS } from "@/components/ui/tokens";
-import { routes } from "@/hooks/routes";
 import type { CategoryLabel } from "@/libs/categories";
 import { explain } from "@/libs/errors";
 import type { Expense } from "@/libs/records";
-import { dotted, spoken } from "@/libs/text";
+import { routes } from "@/libs/routes";
+import { dotted, spoken } from "@/libs/text/words";
 import { CategoryTile } from "./category-tile";
 import { SwipeToDelete } from "./swipe-to-delete";
 
@@ -73,14 +73,14 @@ export const ExpenseRow = memo(function ExpenseRow({
             style={[list.row, list.divided, first && styles.undivided]}
           >
             <CategoryTile category={category} />
-            <Pile fill gap="hair">
+            <VStack fill gap="hair">
               <Text type="strong" numberOfLines={1}>
                 {expense.name}
               </Text>
               <Text type="caption" tone="muted" numberOfLines={1}>
                 {dotted(category.name, day, expense.note)}
               </Text>
-            </Pile>
+            </VStack>
             <Figure type="strong" style={styles.amount}>
               {amount}
             </Figure>

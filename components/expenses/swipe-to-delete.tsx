@@ -9,7 +9,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { layout, Pile } from "@/components/ui/layout";
+import { layout, VStack } from "@/components/ui/layout";
 import { themed } from "@/components/ui/theme";
 import { SIZE } from "@/components/ui/tokens";
 
@@ -63,12 +63,12 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
     <View>
       {swipedId !== null && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
-          <Pile fill gap="hair" style={[layout.centred, styles.action]}>
+          <VStack fill gap="hair" style={[layout.centred, styles.action]}>
             <Icon name="trash-2" tone="onDanger" />
             <Figure type="badge" tone="onDanger">
               Delete
             </Figure>
-          </Pile>
+          </VStack>
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { showToast } from "@/components/ui/toast";
-import { useCommit } from "@/hooks/use-commit";
-import { useServices } from "@/hooks/use-services";
-import { deletionOf, undoingOf } from "@/libs/changes";
+import { useServices } from "@/hooks/app/use-services";
+import { useCommit } from "@/hooks/data/use-commit";
+import { deletionOf, undoingOf } from "@/libs/changes/expenses";
 import { explain } from "@/libs/errors";
 import type { Expense } from "@/libs/records";
 

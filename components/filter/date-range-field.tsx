@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar, DayInput } from "@/components/ui/day-input";
 import { Field } from "@/components/ui/field";
-import { Row } from "@/components/ui/layout";
+import { HStack } from "@/components/ui/layout";
 import { SPACE } from "@/components/ui/tokens";
-import { useServices } from "@/hooks/use-services";
+import { useServices } from "@/hooks/app/use-services";
 import type { Filter } from "@/libs/view/filter";
 
 const LABELS = { from: "From", to: "To" };
@@ -23,7 +23,7 @@ export function DateRangeField({ range, error, onChange }: Props): ReactNode {
 
   return (
     <Field label="Date range" error={error}>
-      <Row wrap style={styles.ends}>
+      <HStack wrap style={styles.ends}>
         {(["from", "to"] as const).map((end) => (
           <View key={end} style={styles.end}>
             <DayInput
@@ -35,7 +35,7 @@ export function DateRangeField({ range, error, onChange }: Props): ReactNode {
             />
           </View>
         ))}
-      </Row>
+      </HStack>
       {picking && (
         <Calendar
           key={picking}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Chip, useChipStyles } from "@/components/ui/chip";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { layout, Row } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { RADIUS, SIZE } from "@/components/ui/tokens";
-import { counted, dotted } from "@/libs/text";
+import { counted, dotted } from "@/libs/text/words";
 
 type Props = {
   count: number;
@@ -34,11 +34,11 @@ export function FilterControl({
         onPress={onOpen}
         style={chip.target}
       >
-        <Row style={[chip.pill, chip.chosen, styles.pill]}>
+        <HStack style={[chip.pill, chip.chosen, styles.pill]}>
           <Figure type="chip" tone="accent">
             {summary}
           </Figure>
-        </Row>
+        </HStack>
       </Tappable>
       <Tappable
         aria-label="Clear filters"

@@ -5,16 +5,16 @@ import { Chip } from "@/components/ui/chip";
 import { Field, Input } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Icon } from "@/components/ui/icon";
-import { Pile, Row } from "@/components/ui/layout";
-import { routes } from "@/hooks/routes";
-import { useForm } from "@/hooks/use-form";
-import { useCategories, useMoney } from "@/hooks/use-overview";
-import type { Spending } from "@/hooks/use-spending";
+import { HStack, VStack } from "@/components/ui/layout";
+import { useCategories, useMoney } from "@/hooks/data/use-overview";
+import type { Spending } from "@/hooks/data/use-spending";
+import { useForm } from "@/hooks/forms/use-form";
 import { toggled } from "@/libs/collections";
-import { filterFormRules, filterInput } from "@/libs/forms/filter";
+import { filterFormSchema, filterInput } from "@/libs/forms/filter";
+import { sumOf } from "@/libs/money/totals";
 import { UNCATEGORISED } from "@/libs/records";
-import { counted, dotted } from "@/libs/text";
-import { sumOf } from "@/libs/totals";
+import { routes } from "@/libs/routes";
+import { counted, dotted } from "@/libs/text/words";
 import {
   applyFilter,
   choiceOf,
@@ -32,17 +32,17 @@ export function FilterForm({
 }: Spending & { eventId: string }): ReactNode {
   const money = useMoney();
   const categories = [...useCategories(), UNCATEGORISED];
-  const rules = filterFormRules(money);
+  const schema = filterFormSchema(money);
   const form = useForm({
     title: "Filter",
     href: routes.filter(eventId),
-    rules,
+    schema,
     initial: () => filterInput(view.filter, money),
     eager: true,
   });
 
   const chosen = chosenIn(form.values);
-  const pending = rules.safeParse(form.values).data;
+  const pending = schema.safeParse(form.values).data;
   const matches = pending && applyFilter(expenses, pending);
   const outcome = matches
     ? dotted(
@@ -78,7 +78,7 @@ export function FilterForm({
         {...form.field("text")}
       />
       <Field label="Categories">
-        <Row wrap role="group" aria-label="Categories">
+        <HStack wrap role="group" aria-label="Categories">
           {categories.map(({ id, name, colour }) => (
             <Chip
               key={name}
@@ -89,7 +89,7 @@ export function FilterForm({
               onPress={() => form.set(choiceOf(toggled(chosen, id)))}
             />
           ))}
-        </Row>
+        </HStack>
       </Field>
       <DateRangeField
         range={form.values}
@@ -100,22 +100,22 @@ export function FilterForm({
         label="Amount range"
         error={form.errorOf("minMinor") ?? form.errorOf("maxMinor")}
       >
-        <Row>
-          <Pile fill>
+        <HStack>
+          <VStack fill>
             <AmountInput
               label="Minimum"
               placeholder="Minimum"
               {...form.field("minMinor")}
             />
-          </Pile>
-          <Pile fill>
+          </VStack>
+          <VStack fill>
             <AmountInput
               label="Maximum"
               placeholder="Maximum"
               {...form.field("maxMinor")}
             />
-          </Pile>
-        </Row>
+          </VStack>
+        </HStack>
       </Field>
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/components/ui/theme";
@@ -40,13 +40,13 @@ export function NumberPad({
   );
 
   return (
-    <Pile gap="md">
+    <VStack gap="md">
       {["123", "456", "789"].map((digits) => (
-        <Row key={digits} gap="xl">
+        <HStack key={digits} gap="xl">
           {[...digits].map(digitKey)}
-        </Row>
+        </HStack>
       ))}
-      <Row gap="xl">
+      <HStack gap="xl">
         <View style={key} />
         {digitKey("0")}
         <Tappable
@@ -57,8 +57,8 @@ export function NumberPad({
         >
           <Icon name="delete" size={24} />
         </Tappable>
-      </Row>
-    </Pile>
+      </HStack>
+    </VStack>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useVoiceOver } from "@/components/ui/announcement";
 import { Text } from "@/components/ui/text";
-import { usePinCheck } from "@/hooks/use-pin-check";
-import { counted } from "@/libs/text";
+import { usePinCheck } from "@/hooks/lock/use-pin-check";
+import { counted } from "@/libs/text/words";
 import { PinEntry, PinWarning, type PinEntryProps } from "./pin-entry";
 
 type Props = Omit<PinEntryProps, "onEnter" | "status" | "disabled"> & {

@@ -5,9 +5,9 @@ import { FailureNote } from "@/components/ui/failure-note";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { SPACE, type Tone } from "@/components/ui/tokens";
-import { haptics } from "@/hooks/haptics";
-import { useTask } from "@/hooks/use-task";
+import { useTask } from "@/hooks/app/use-task";
 import { PIN_LENGTH } from "@/libs/lock/pin-hash";
+import { haptics } from "@/state/haptics";
 import { NumberPad } from "./number-pad";
 import { PinDots } from "./pin-dots";
 

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Figure } from "@/components/ui/figure";
-import { layout, Pile } from "@/components/ui/layout";
+import { layout, VStack } from "@/components/ui/layout";
 import { usePalette } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
-import type { Slice } from "@/libs/breakdown";
-import { arcPath, arcsOf, DONUT } from "@/libs/donut";
+import type { Slice } from "@/libs/report/breakdown";
+import { arcPath, arcsOf, DONUT } from "@/libs/report/donut";
 
 /** The legend beside it gives a screen reader each slice's figures. */
 export function Donut({
@@ -41,12 +41,12 @@ export function Donut({
           />
         ))}
       </Svg>
-      <Pile gap="hair" style={[layout.centred, styles.hole]}>
+      <VStack gap="hair" style={[layout.centred, styles.hole]}>
         <Figure type="caption" tone="muted">
           Total spent
         </Figure>
         <Figure type="title">{total}</Figure>
-      </Pile>
+      </VStack>
     </View>
   );
 }

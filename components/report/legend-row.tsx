@@ -7,9 +7,9 @@ import { useListStyles } from "@/components/ui/list";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { SIZE } from "@/components/ui/tokens";
-import type { Slice } from "@/libs/breakdown";
-import type { Money } from "@/libs/money";
-import { spoken } from "@/libs/text";
+import type { Money } from "@/libs/money/money";
+import type { Slice } from "@/libs/report/breakdown";
+import { spoken } from "@/libs/text/words";
 
 export function LegendRow({
   slice,

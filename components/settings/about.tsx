@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconTile } from "@/components/ui/icon";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Group } from "@/components/ui/list";
 import { Mark } from "@/components/ui/mark";
 import { Text } from "@/components/ui/text";
@@ -29,25 +29,25 @@ const FACTS = [
 export function About(): ReactNode {
   return (
     <>
-      <Pile gap="xs" style={[layout.centred, styles.brand]}>
+      <VStack gap="xs" style={[layout.centred, styles.brand]}>
         <Mark />
         <Text type="pageTitle">Bunting</Text>
         <Text centred>{"Know what's left."}</Text>
         <Text type="caption" tone="muted">
           Version {version}
         </Text>
-      </Pile>
+      </VStack>
       <Group>
         {FACTS.map(({ icon, title, text }) => (
-          <Row key={title} accessible gap="md" style={styles.fact}>
+          <HStack key={title} accessible gap="md" style={styles.fact}>
             <IconTile name={icon} />
-            <Pile fill gap="hair">
+            <VStack fill gap="hair">
               <Text type="strong">{title}</Text>
               <Text type="caption" tone="muted">
                 {text}
               </Text>
-            </Pile>
-          </Row>
+            </VStack>
+          </HStack>
         ))}
       </Group>
     </>

@@ -3,17 +3,17 @@ import { Chip } from "@/components/ui/chip";
 import { Field, TextField } from "@/components/ui/field";
 import { Figure } from "@/components/ui/figure";
 import { FormScreen } from "@/components/ui/form-screen";
-import { layout, Pile, Row } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
-import { routes } from "@/hooks/routes";
-import { useCommit } from "@/hooks/use-commit";
-import { useForm } from "@/hooks/use-form";
-import { useMoney } from "@/hooks/use-overview";
-import { useServices } from "@/hooks/use-services";
-import { currencyFormRules } from "@/libs/forms/settings";
-import { createMoney } from "@/libs/money";
+import { useServices } from "@/hooks/app/use-services";
+import { useCommit } from "@/hooks/data/use-commit";
+import { useMoney } from "@/hooks/data/use-overview";
+import { useForm } from "@/hooks/forms/use-form";
+import { currencyFormSchema } from "@/libs/forms/settings";
+import { createMoney } from "@/libs/money/money";
+import { routes } from "@/libs/routes";
 
 const COMMON_SYMBOLS = [
   "$",
@@ -39,7 +39,7 @@ export function CurrencyForm(): ReactNode {
   const form = useForm({
     title: "Currency",
     href: routes.currency,
-    rules: currencyFormRules,
+    schema: currencyFormSchema,
     initial: () => ({ currencySymbol: symbol }),
     eager: true,
   });
@@ -51,14 +51,18 @@ export function CurrencyForm(): ReactNode {
 
   return (
     <FormScreen form={form} onSave={(settings) => commit({ settings })}>
-      <Pile accessible gap="hair" style={[layout.centred, useStyles().preview]}>
+      <VStack
+        accessible
+        gap="hair"
+        style={[layout.centred, useStyles().preview]}
+      >
         <Text type="caption" tone="onHero">
           Preview
         </Text>
         <Figure type="heroFigure" tone="onHero">
           {preview.format(1234_50)}
         </Figure>
-      </Pile>
+      </VStack>
       <TextField
         label="Currency symbol"
         placeholder="Up to 3 characters"
@@ -67,7 +71,7 @@ export function CurrencyForm(): ReactNode {
         {...form.field("currencySymbol")}
       />
       <Field label="Common symbols">
-        <Row wrap role="radiogroup" aria-label="Common symbols">
+        <HStack wrap role="radiogroup" aria-label="Common symbols">
           {COMMON_SYMBOLS.map((common) => (
             <Chip
               key={common}
@@ -77,7 +81,7 @@ export function CurrencyForm(): ReactNode {
               onPress={() => form.set({ currencySymbol: common })}
             />
           ))}
-        </Row>
+        </HStack>
       </Field>
       <Text type="caption" tone="muted">
         The symbol is used for every event. Amounts are not converted.

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { Confirmation } from "@/components/ui/confirmation";
 import { TextField } from "@/components/ui/field";
-import { useErase } from "@/hooks/use-erase";
+import { useErase } from "@/hooks/data/use-erase";
 
 const WORD = "ERASE";
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Group, ListRow } from "@/components/ui/list";
-import { routes } from "@/hooks/routes";
-import { useCategories, useHasPin, useMoney } from "@/hooks/use-overview";
+import { useCategories, useHasPin, useMoney } from "@/hooks/data/use-overview";
+import { routes } from "@/libs/routes";
 import { version } from "@/package.json";
 import { EraseDialog } from "./erase-dialog";
 

@@ -1,8 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Provider as AtomProvider } from "jotai";
 import type { ReactNode } from "react";
-import type { Launched } from "@/hooks/launch";
-import { ServicesContext } from "@/hooks/use-services";
+import { ServicesContext } from "@/hooks/app/use-services";
+import type { Launched } from "@/state/launch";
 
 export function Providers({
   services,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useMoney } from "@/hooks/use-overview";
+import { useMoney } from "@/hooks/data/use-overview";
 import { Input, type InputProps } from "./field";
 import { Text } from "./text";
 

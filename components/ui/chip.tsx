@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Icon, Swatch, type IconName } from "./icon";
-import { layout, Row } from "./layout";
+import { HStack, layout } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
 import { themed } from "./theme";
@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={role === "button" ? undefined : chosen}
       style={styles.target}
     >
-      <Row
+      <HStack
         style={[styles.pill, onPage && styles.onPage, chosen && styles.chosen]}
       >
         {icon && <Icon name={icon} size={15} tone={tone} />}
@@ -43,7 +43,7 @@ export function Chip({
         <Text type="chip" tone={tone} numberOfLines={1} style={layout.shrink}>
           {label}
         </Text>
-      </Row>
+      </HStack>
     </Tappable>
   );
 }

@@ -1,9 +1,9 @@
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useTask } from "@/hooks/use-task";
+import { useTask } from "@/hooks/app/use-task";
 import { Button } from "./button";
 import { FailureNote } from "./failure-note";
-import { layout, Row } from "./layout";
+import { HStack, layout } from "./layout";
 import { Dialog } from "./overlay";
 import { Text } from "./text";
 import { SPACE } from "./tokens";
@@ -38,7 +38,7 @@ export function Confirmation({
       <Text tone="muted">{message}</Text>
       {children}
       <FailureNote failure={task.failure} />
-      <Row wrap style={styles.buttons}>
+      <HStack wrap style={styles.buttons}>
         <Button
           look="neutral"
           label={cancelLabel}
@@ -52,7 +52,7 @@ export function Confirmation({
           onPress={() => task.run(async () => onConfirm())}
           style={layout.grow}
         />
-      </Row>
+      </HStack>
     </Dialog>
   );
 }

@@ -1,14 +1,14 @@
 import { useEffect, type ReactNode } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { useServices } from "@/hooks/use-services";
-import { useToday } from "@/hooks/use-today";
+import { useServices } from "@/hooks/app/use-services";
+import { useToday } from "@/hooks/app/use-today";
 import type { Day } from "@/libs/days";
 import type { DayPickerProps } from "@/libs/ports";
 import { IconButton } from "./button";
 import { useFieldStyles } from "./field";
 import { Figure } from "./figure";
 import { Icon } from "./icon";
-import { Row } from "./layout";
+import { HStack } from "./layout";
 import { Tappable } from "./tappable";
 import { usePalette } from "./theme";
 import { RADIUS, SPACE } from "./tokens";
@@ -34,7 +34,7 @@ export function DayInput({
 }: Props): ReactNode {
   const field = useFieldStyles();
   return (
-    <Row style={[field.box, styles.box, open && field.focused]}>
+    <HStack style={[field.box, styles.box, open && field.focused]}>
       <Tappable
         aria-label={text ? `${label}, ${text}` : label}
         aria-expanded={open}
@@ -52,7 +52,7 @@ export function DayInput({
           onPress={onClear}
         />
       )}
-    </Row>
+    </HStack>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { Explanation } from "@/libs/errors";
 import { Announcement } from "./announcement";
 import { Icon } from "./icon";
-import { Pile, Row } from "./layout";
+import { HStack, VStack } from "./layout";
 import { Text } from "./text";
 import { themed } from "./theme";
 import { RADIUS, SPACE } from "./tokens";
@@ -16,15 +16,15 @@ export function FailureNote({
   const styles = useStyles();
   if (!failure) return null;
   return (
-    <Row role="alert" gap="md" style={styles.note}>
+    <HStack role="alert" gap="md" style={styles.note}>
       <Icon name="alert-circle" tone="danger" />
-      <Pile fill gap="hair">
+      <VStack fill gap="hair">
         <Announcement type="chip" tone="danger">
           {failure.title}
         </Announcement>
         {failure.detail && <Text type="caption">{failure.detail}</Text>}
-      </Pile>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }
 

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { Announcement } from "./announcement";
-import { Pile, Row } from "./layout";
+import { HStack, VStack } from "./layout";
 import { Text } from "./text";
 import { themed, usePalette } from "./theme";
 import { RADIUS, SIZE, SPACE, TYPE } from "./tokens";
@@ -16,7 +16,7 @@ type FieldProps = { label?: string; error?: string; children: ReactNode };
 /** A part of a form: a label above, and any error below. */
 export function Field({ label, error, children }: FieldProps): ReactNode {
   return (
-    <Pile style={useFieldStyles().field}>
+    <VStack style={useFieldStyles().field}>
       {label && (
         <Text type="label" tone="muted">
           {label}
@@ -28,7 +28,7 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
           {error}
         </Announcement>
       )}
-    </Pile>
+    </VStack>
   );
 }
 
@@ -84,7 +84,7 @@ export function Input({
   const { boxStyle, inputProps } = useInputBox(label, error);
 
   return (
-    <Row style={boxStyle}>
+    <HStack style={boxStyle}>
       {before}
       <TextInput
         {...props}
@@ -97,7 +97,7 @@ export function Input({
         ]}
       />
       {after}
-    </Row>
+    </HStack>
   );
 }
 

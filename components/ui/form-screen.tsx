@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { Form } from "@/hooks/use-form";
+import type { Form } from "@/hooks/forms/use-form";
 import { TextButton } from "./button";
 import { Confirmation } from "./confirmation";
 import { ModalBody, ModalScreen } from "./modal-screen";

@@ -5,7 +5,7 @@ import { SIZE, SPACE } from "./tokens";
 type Props = ViewProps & { gap?: keyof typeof SPACE };
 
 /** Children side by side. `spread` pushes them apart, and `wrap` lets them take more lines. */
-export function Row({
+export function HStack({
   gap = "sm",
   spread,
   wrap,
@@ -27,7 +27,7 @@ export function Row({
 }
 
 /** Children one above the other. `fill` takes the room that is left in its parent. */
-export function Pile({
+export function VStack({
   gap = "sm",
   fill,
   style,

@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
-import { dotted } from "@/libs/text";
+import { dotted } from "@/libs/text/words";
 import { Icon, IconTile, type IconName } from "./icon";
-import { layout, Pile, Row } from "./layout";
+import { HStack, layout, VStack } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
 import { themed } from "./theme";
@@ -18,7 +18,7 @@ export function Group({
 }): ReactNode {
   const styles = useListStyles();
   return (
-    <Pile>
+    <VStack>
       {title && (
         <Text role="heading" type="label" tone="muted" style={layout.gutters}>
           {title}
@@ -29,7 +29,7 @@ export function Group({
           <View style={index > 0 && styles.divided}>{child}</View>
         ))}
       </View>
-    </Pile>
+    </VStack>
   );
 }
 
@@ -69,19 +69,19 @@ export function ListRow({
       ) : (
         lead
       )}
-      <Pile fill gap="hair">
-        <Row spread wrap>
+      <VStack fill gap="hair">
+        <HStack spread wrap>
           <Text tone={danger ? "danger" : "text"} style={layout.shrink}>
             {label}
           </Text>
           {value !== undefined && <Text tone="muted">{value}</Text>}
-        </Row>
+        </HStack>
         {hint && (
           <Text type="caption" tone="muted">
             {hint}
           </Text>
         )}
-      </Pile>
+      </VStack>
       {trail}
     </Tappable>
   );

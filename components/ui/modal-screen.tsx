@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Explanation } from "@/libs/errors";
 import { AboveKeyboard } from "./above-keyboard";
 import { FailureNote } from "./failure-note";
-import { layout, Pile, Row } from "./layout";
+import { HStack, layout, VStack } from "./layout";
 import { PrivacyCover } from "./privacy-cover";
 import { Text } from "./text";
 import { usePalette } from "./theme";
@@ -38,8 +38,8 @@ export function ModalScreen({
   return (
     <AboveKeyboard role="main" style={{ backgroundColor: usePalette().card }}>
       <View style={[layout.fill, layout.column, edges]}>
-        <Pile style={styles.header}>
-          <Row>
+        <VStack style={styles.header}>
+          <HStack>
             <View style={styles.left}>{left}</View>
             <Text
               role="heading"
@@ -51,11 +51,11 @@ export function ModalScreen({
               {title}
             </Text>
             <View style={styles.right}>{right}</View>
-          </Row>
+          </HStack>
           <FailureNote failure={failure ?? null} />
-        </Pile>
+        </VStack>
         {children}
-        {footer && <Pile style={styles.footer}>{footer}</Pile>}
+        {footer && <VStack style={styles.footer}>{footer}</VStack>}
       </View>
       <PrivacyCover />
     </AboveKeyboard>

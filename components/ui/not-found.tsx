@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { routes } from "@/hooks/routes";
+import { routes } from "@/libs/routes";
 import { Notice } from "./notice";
 import { Screen, ScreenBody } from "./screen";
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { Explanation } from "@/libs/errors";
 import { Button } from "./button";
 import { IconTile, type IconName } from "./icon";
-import { layout, Pile } from "./layout";
+import { layout, VStack } from "./layout";
 import { Mark } from "./mark";
 import { Text } from "./text";
 import { SIZE, SPACE } from "./tokens";
@@ -20,12 +20,12 @@ export function Notice({ title, detail, icon, action }: Props): ReactNode {
   // On a short phone, the action matters more than the icon.
   const { short } = useSmallPhone();
   return (
-    <Pile
+    <VStack
       gap="gutter"
       style={[layout.centred, styles.notice, short && styles.tight]}
     >
       {icon ? !short && <IconTile name={icon} size={SIZE.fab} /> : <Mark />}
-      <Pile style={styles.words}>
+      <VStack style={styles.words}>
         <Text role="heading" type="title" centred>
           {title}
         </Text>
@@ -34,14 +34,14 @@ export function Notice({ title, detail, icon, action }: Props): ReactNode {
             {detail}
           </Text>
         )}
-      </Pile>
+      </VStack>
       {action && <Button {...action} />}
-    </Pile>
+    </VStack>
   );
 }
 
 /** Stands in for data that is not there: nothing while it loads, and a way to retry if it failed. */
-export function Unloaded({
+export function QueryFallback({
   query,
 }: {
   query: { isError: boolean; refetch(): unknown };

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AboveKeyboard } from "./above-keyboard";
 import { IconButton } from "./button";
-import { layout, Row } from "./layout";
+import { HStack, layout } from "./layout";
 import { PrivacyCover } from "./privacy-cover";
 import { Text } from "./text";
 import { themed } from "./theme";
@@ -74,12 +74,12 @@ function Overlay({
 export function Sheet({ children, ...props }: Props): ReactNode {
   return (
     <Overlay {...props} kind="sheet">
-      <Row style={useStyles().sheetHeader}>
+      <HStack style={useStyles().sheetHeader}>
         <Text role="heading" type="header" style={layout.fill}>
           {props.title}
         </Text>
         <IconButton bare icon="x" label="Close" onPress={props.onClose} />
-      </Row>
+      </HStack>
       {children}
     </Overlay>
   );

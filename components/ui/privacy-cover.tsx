@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { coveredAtom } from "@/hooks/atoms";
+import { coveredAtom } from "@/state/atoms";
 import { layout } from "./layout";
 import { Mark } from "./mark";
 import { usePalette } from "./theme";

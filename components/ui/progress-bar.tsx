@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
-import { Pile } from "./layout";
+import { VStack } from "./layout";
 import { Text } from "./text";
 import { usePalette } from "./theme";
 import { RADIUS, SPACE, type Tone } from "./tokens";
@@ -55,12 +55,12 @@ export function JobProgress({
 }): ReactNode {
   if (progress === null) return null;
   return (
-    <Pile>
+    <VStack>
       <Text type="caption" tone="muted">
         {label}
       </Text>
       <ProgressBar label={label} fraction={Math.max(progress, 0.05)} />
-    </Pile>
+    </VStack>
   );
 }
 

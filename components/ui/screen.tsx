@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useGoBack } from "@/hooks/use-go-back";
+import { useGoBack } from "@/hooks/app/use-go-back";
 import { IconButton } from "./button";
-import { layout, Pile, Row } from "./layout";
+import { HStack, layout, VStack } from "./layout";
 import { Text } from "./text";
 import { usePalette } from "./theme";
 import { FAB_CLEARANCE, SPACE } from "./tokens";
@@ -29,9 +29,9 @@ export function ScreenHeader({
   children,
 }: Props & { title: string; subtitle?: string }): ReactNode {
   return (
-    <Row style={styles.header}>
+    <HStack style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={useGoBack()} />
-      <Pile fill gap="hair">
+      <VStack fill gap="hair">
         <Text role="heading" type="header" numberOfLines={1}>
           {title}
         </Text>
@@ -45,9 +45,9 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         )}
-      </Pile>
+      </VStack>
       {children}
-    </Row>
+    </HStack>
   );
 }
 

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { haptics } from "@/hooks/haptics";
+import { haptics } from "@/state/haptics";
 
 export type TappableProps = Omit<PressableProps, "style" | "onPress"> & {
   style?: StyleProp<ViewStyle>;

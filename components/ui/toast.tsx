@@ -5,7 +5,7 @@ import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 import { useVoiceOver } from "./announcement";
-import { layout, Row } from "./layout";
+import { HStack, layout } from "./layout";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
 import { themed } from "./theme";
@@ -29,7 +29,7 @@ function Toast({
   const styles = useStyles();
   useVoiceOver(message);
   return (
-    <Row role="status" style={styles.toast}>
+    <HStack role="status" style={styles.toast}>
       <Text
         type="chip"
         tone="onToast"
@@ -48,7 +48,7 @@ function Toast({
           </Text>
         </Tappable>
       )}
-    </Row>
+    </HStack>
   );
 }
 

@@ -1,5 +1,5 @@
 import { readBackup } from "@/libs/backup/read";
-import { deletionOf } from "@/libs/changes";
+import { deletionOf } from "@/libs/changes/expenses";
 import { explain } from "@/libs/errors";
 import { MAX_EXPENSES, MAX_FILE_BYTES } from "@/libs/limits";
 import {

@@ -3,8 +3,8 @@ import { SCHEMA_VERSION } from "@/libs/records";
 import {
   aBackup,
   aCategory,
+  aDeletion,
   aFirstLaunch,
-  aMarker,
   anEvent,
   anExpense,
   NOW,
@@ -93,7 +93,7 @@ describe.each([
   const records = someRecords({
     categories: [aCategory()],
     expenses: [cake],
-    deletions: [aMarker()],
+    deletions: [aDeletion()],
   });
   const { changes } = plan(
     records,
@@ -101,7 +101,7 @@ describe.each([
       currencySymbol: "€",
       categories: [aCategory({ name: "Rings" })],
       expenses: Array.from({ length: 3000 }, () => anExpense()),
-      deletions: [aMarker({ id: cake.id })],
+      deletions: [aDeletion({ id: cake.id })],
     }),
   );
 

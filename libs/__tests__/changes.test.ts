@@ -1,5 +1,6 @@
 import { aFirstLaunch, anExpense, nextId, NOW, uuid } from "@/test/builders";
-import { categoryNamed, deletionOf, undoingOf } from "../changes";
+import { categoryNamed } from "../categories";
+import { deletionOf, undoingOf } from "../changes/expenses";
 
 const { categories } = aFirstLaunch().put;
 

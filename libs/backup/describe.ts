@@ -1,4 +1,4 @@
-import { counted, listed } from "../text";
+import { counted, listed } from "../text/words";
 import type { ImportPlan, Tally } from "./plan";
 
 /** "2 events and 1 category", or "" for nothing at all. */

@@ -15,11 +15,11 @@ export type Backup = Records & {
 
 export type BackupFile = { name: string; kind: "json" | "db"; backup: Backup };
 
-export function holdFileLimit(size: number): void {
+export function assertFileSize(size: number): void {
   if (size > MAX_FILE_BYTES) throw new AppError("file-too-large");
 }
 
-export function checkBackupVersion(version: unknown): void {
+export function assertBackupVersion(version: unknown): void {
   if (
     typeof version !== "number" ||
     !Number.isInteger(version) ||

@@ -3,11 +3,11 @@ import { stampAfter } from "../instants";
 import type {
   BudgetEvent,
   Category,
+  Deletion,
   Expense,
-  Marker,
   Records,
 } from "../records";
-import { foldCase } from "../text";
+import { foldCase } from "../text/fold";
 
 /** An expense that one side has and the other deleted later. */
 export type Disputed = {
@@ -47,10 +47,11 @@ function beats(theirs: Dated, mine: Dated | undefined): boolean {
     : theirs.updatedAt > mine.updatedAt;
 }
 
-/** A record wins a tie with a marker. */
-function deletes(marker: Marker, expense: Expense): boolean {
+/** A record wins a tie with a deletion. */
+function deletes(deletion: Deletion, expense: Expense): boolean {
   return (
-    marker.eventId === expense.eventId && marker.deletedAt > expense.updatedAt
+    deletion.eventId === expense.eventId &&
+    deletion.deletedAt > expense.updatedAt
   );
 }
 
@@ -103,7 +104,7 @@ export function mergeRecords(
 ): Merge {
   const myEvents = byId(device.events);
   const myExpenses = byId(device.expenses);
-  const myMarkers = byId(device.deletions);
+  const myDeletions = byId(device.deletions);
   const { categories, expenses } = adoptCategories(device.categories, file);
   const events = file.events.filter((event) =>
     beats(event, myEvents.get(event.id)),
@@ -116,39 +117,40 @@ export function mergeRecords(
   /** Returns whether the expense is kept. It then counts as edited after its deletion. */
   function dispute(
     expense: Expense,
-    marker: Marker,
+    deletion: Deletion,
     deletedBy: Disputed["deletedBy"],
   ): boolean {
     disputed.push({ expense, deletedBy });
     if (!keep.has(expense.id)) return false;
     put.expenses.push({
       ...expense,
-      updatedAt: stampAfter(marker.deletedAt, now),
+      updatedAt: stampAfter(deletion.deletedAt, now),
     });
     return true;
   }
 
   for (const theirs of expenses) {
     const mine = myExpenses.get(theirs.id);
-    const marker = myMarkers.get(theirs.id);
+    const deletion = myDeletions.get(theirs.id);
     const newer = mine ? reconcile(theirs, mine) : theirs;
-    if (marker && deletes(marker, theirs)) dispute(theirs, marker, "device");
+    if (deletion && deletes(deletion, theirs))
+      dispute(theirs, deletion, "device");
     else if (newer) put.expenses.push(newer);
   }
 
-  for (const marker of file.deletions) {
-    const mine = myExpenses.get(marker.id);
+  for (const deletion of file.deletions) {
+    const mine = myExpenses.get(deletion.id);
     if (mine) {
-      if (!deletes(marker, mine) || dispute(mine, marker, "file")) continue;
+      if (!deletes(deletion, mine) || dispute(mine, deletion, "file")) continue;
       removed.push(mine.id);
     }
-    if (marker.deletedAt > (myMarkers.get(marker.id)?.deletedAt ?? "")) {
-      put.deletions.push(marker);
+    if (deletion.deletedAt > (myDeletions.get(deletion.id)?.deletedAt ?? "")) {
+      put.deletions.push(deletion);
     }
   }
 
   const revived = put.expenses
     .map(({ id }) => id)
-    .filter((id) => myMarkers.has(id));
+    .filter((id) => myDeletions.has(id));
   return { put, remove: { expenses: removed, deletions: revived }, disputed };
 }

@@ -1,9 +1,9 @@
 import { byId } from "../collections";
 import { AppError, type Explanation } from "../errors";
 import { MAX_EXPENSES } from "../limits";
+import { sumsBy } from "../money/totals";
 import type { Records } from "../records";
 import type { Changes } from "../repository";
-import { sumsBy } from "../totals";
 import type { Backup, BackupFile } from "./format";
 import { mergeRecords, type Disputed } from "./merge";
 

@@ -1,14 +1,14 @@
 import { AppError, failAs } from "../errors";
 import type { DatabaseFile, PickedFile } from "../ports";
 import type { OnProgress } from "../progress";
-import { holdFileLimit, type BackupFile } from "./format";
+import { assertFileSize, type BackupFile } from "./format";
 import { validateBackup } from "./validate";
 
 const SQLITE_MAGIC = "SQLite format 3\0";
 
 async function bytesOf(file: PickedFile): Promise<Uint8Array> {
   try {
-    holdFileLimit(file.size);
+    assertFileSize(file.size);
     return await file.read().catch(failAs("file-unreadable"));
   } finally {
     file.release();

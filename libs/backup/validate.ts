@@ -10,30 +10,30 @@ import {
   type OnProgress,
 } from "../progress";
 import {
-  categoryRules,
-  currencySymbolRules,
-  eventRules,
-  expenseRules,
-  instantRules,
-  markerRules,
+  categorySchema,
+  currencySymbolSchema,
+  deletionSchema,
+  eventSchema,
+  expenseSchema,
+  instantSchema,
   type Records,
 } from "../records";
 import {
+  assertExpenseCount,
   countRecords,
-  holdExpenseLimit,
   RECORD_KINDS,
   type RecordKind,
 } from "../repository";
-import { foldCase } from "../text";
-import { checkBackupVersion, FORMAT_TAG, type Backup } from "./format";
+import { foldCase } from "../text/fold";
+import { assertBackupVersion, FORMAT_TAG, type Backup } from "./format";
 
 const list = z.custom<unknown[]>(Array.isArray, "Must be a list");
 const tagged = z.looseObject({ format: z.literal(FORMAT_TAG) });
 const named = z.object({ name: z.string().trim().min(1) });
 
-const envelopeRules = z.object({
-  exportedAt: instantRules.nullable().default(null),
-  currencySymbol: currencySymbolRules.nullable().default(null),
+const envelopeSchema = z.object({
+  exportedAt: instantSchema.nullable().default(null),
+  currencySymbol: currencySymbolSchema.nullable().default(null),
   scope: z
     .enum(["all", "event"], "Must be all or event")
     .nullish()
@@ -41,7 +41,7 @@ const envelopeRules = z.object({
   categories: list,
   events: list,
   expenses: list,
-  deletions: list.nullish().transform((markers) => markers ?? []),
+  deletions: list.nullish().transform((deletions) => deletions ?? []),
 });
 
 const NOUNS: Record<RecordKind, string> = {
@@ -69,7 +69,7 @@ function firstFault({ issues: [issue] }: z.ZodError): string {
 }
 
 /** The rules that hold between records, where each record is valid alone. */
-function checkLinks(records: Records): void {
+function assertLinks(records: Records): void {
   function refuseAny<Kind extends RecordKind>(
     kind: Kind,
     isBad: (record: Records[Kind][number]) => boolean,
@@ -118,13 +118,13 @@ export async function validateBackup(
 ): Promise<Backup> {
   const header = tagged.safeParse(contents);
   if (!header.success) throw new AppError("not-a-backup");
-  checkBackupVersion(header.data.schemaVersion);
+  assertBackupVersion(header.data.schemaVersion);
 
-  const { data: envelope, error } = envelopeRules.safeParse(contents);
+  const { data: envelope, error } = envelopeSchema.safeParse(contents);
   if (error) {
     throw new AppError("backup-damaged", { detail: `${firstFault(error)}.` });
   }
-  holdExpenseLimit(envelope.expenses.length);
+  assertExpenseCount(envelope.expenses.length);
 
   const advance = trackProgress(countRecords(envelope), onProgress);
   async function validateAll<T>(
@@ -151,13 +151,17 @@ export async function validateBackup(
     categories: await validateAll(
       "categories",
       envelope.categories,
-      categoryRules,
+      categorySchema,
     ),
-    events: await validateAll("events", envelope.events, eventRules),
-    expenses: await validateAll("expenses", envelope.expenses, expenseRules),
-    deletions: await validateAll("deletions", envelope.deletions, markerRules),
+    events: await validateAll("events", envelope.events, eventSchema),
+    expenses: await validateAll("expenses", envelope.expenses, expenseSchema),
+    deletions: await validateAll(
+      "deletions",
+      envelope.deletions,
+      deletionSchema,
+    ),
   };
-  checkLinks(records);
+  assertLinks(records);
 
   // An unknown category is no reason to refuse an expense: it becomes uncategorised.
   const labelOf = labelsFrom(records.categories);

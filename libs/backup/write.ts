@@ -9,7 +9,7 @@ import { SCHEMA_VERSION, type Records } from "../records";
 import { countRecords, RECORD_KINDS } from "../repository";
 import { FORMAT_TAG, type Backup } from "./format";
 
-/** One event, its expenses and markers, and the categories that those expenses use. */
+/** One event, its expenses and deletions, and the categories that those expenses use. */
 export function recordsOfEvent(records: Records, eventId: string): Records {
   const expenses = records.expenses.filter(
     (expense) => expense.eventId === eventId,
@@ -19,7 +19,9 @@ export function recordsOfEvent(records: Records, eventId: string): Records {
     categories: records.categories.filter(({ id }) => used.has(id)),
     events: records.events.filter(({ id }) => id === eventId),
     expenses,
-    deletions: records.deletions.filter((marker) => marker.eventId === eventId),
+    deletions: records.deletions.filter(
+      (deletion) => deletion.eventId === eventId,
+    ),
   };
 }
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
-import type { Money } from "../money";
-import { eventRules, noteRules, type BudgetEvent } from "../records";
+import type { Money } from "../money/money";
+import { eventSchema, noteSchema, type BudgetEvent } from "../records";
 import { asTyped, typedAmount, type Typed } from "./typed";
 
 export type EventFields = Pick<
@@ -9,16 +9,16 @@ export type EventFields = Pick<
 >;
 type EventInput = Typed<EventFields, "budgetMinor" | "note">;
 
-export function eventFormRules(
+export function eventFormSchema(
   money: Money,
 ): z.ZodType<EventFields, EventInput> {
-  const { name, type, date } = eventRules.shape;
+  const { name, type, date } = eventSchema.shape;
   return z.object({
     name,
     type,
     budgetMinor: typedAmount(money).transform((minor) => minor ?? 0),
     date: date.unwrap(),
-    note: noteRules,
+    note: noteSchema,
   });
 }
 

@@ -1,9 +1,9 @@
 import * as z from "zod";
-import type { Money } from "../money";
+import type { Money } from "../money/money";
 import {
-  categoryRules,
-  expenseRules,
-  noteRules,
+  categorySchema,
+  expenseSchema,
+  noteSchema,
   type Expense,
 } from "../records";
 import { asTyped, typedAmount, type Typed } from "./typed";
@@ -19,10 +19,10 @@ export type ExpenseInput = Typed<ExpenseFields, "amountMinor" | "note">;
 
 const NOT_ABOVE_ZERO = "Enter an amount above zero";
 
-export function expenseFormRules(
+export function expenseFormSchema(
   money: Money,
 ): z.ZodType<ExpenseFields, ExpenseInput> {
-  const { id, name, categoryId, date } = expenseRules.shape;
+  const { id, name, categoryId, date } = expenseSchema.shape;
   return z.object({
     id,
     name,
@@ -34,9 +34,9 @@ export function expenseFormRules(
       .string()
       .nullable()
       .transform((typed) => typed?.trim() || null)
-      .pipe(categoryRules.shape.name.nullable()),
+      .pipe(categorySchema.shape.name.nullable()),
     date,
-    note: noteRules,
+    note: noteSchema,
   });
 }
 

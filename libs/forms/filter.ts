@@ -1,7 +1,7 @@
 import type * as z from "zod";
 import type { Day } from "../days";
-import type { Money } from "../money";
-import { filterRules, type Filter } from "../view/filter";
+import type { Money } from "../money/money";
+import { filterSchema, type Filter } from "../view/filter";
 import { asTyped, typedAmount, type Typed } from "./typed";
 
 type FilterInput = Typed<Filter, "minMinor" | "maxMinor">;
@@ -13,8 +13,8 @@ function inOrder<T extends Day | number>(
   return low === null || high === null || low <= high;
 }
 
-export function filterFormRules(money: Money): z.ZodType<Filter, FilterInput> {
-  return filterRules
+export function filterFormSchema(money: Money): z.ZodType<Filter, FilterInput> {
+  return filterSchema
     .extend({ minMinor: typedAmount(money), maxMinor: typedAmount(money) })
     .refine(({ from, to }) => inOrder(from, to), {
       path: ["to"],

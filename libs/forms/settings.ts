@@ -1,13 +1,17 @@
 import * as z from "zod";
 import { findByName } from "../categories";
-import { categoryRules, currencySymbolRules, type Category } from "../records";
+import {
+  categorySchema,
+  currencySymbolSchema,
+  type Category,
+} from "../records";
 
 export type CategoryFields = Pick<Category, "name" | "colour">;
 
-export function categoryFormRules(
+export function categoryFormSchema(
   others: readonly Category[],
 ): z.ZodType<CategoryFields, CategoryFields> {
-  const { name, colour } = categoryRules.shape;
+  const { name, colour } = categorySchema.shape;
   return z.object({
     name: name.refine(
       (typed) => !findByName(others, typed),
@@ -17,6 +21,6 @@ export function categoryFormRules(
   });
 }
 
-export const currencyFormRules = z.object({
-  currencySymbol: currencySymbolRules,
+export const currencyFormSchema = z.object({
+  currencySymbol: currencySymbolSchema,
 });

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { MAX_AMOUNT_MINOR } from "../limits";
-import type { Money } from "../money";
-import type { AmountFault } from "../parse-amount";
+import type { Money } from "../money/money";
+import type { AmountFault } from "../money/parse-amount";
 
 // A form's rules turn what is typed (its Input) into what is stored (its Fields).
 // Keys stand in the order of the screen, so the first fault is the topmost.

@@ -1,12 +1,13 @@
-import { slicesOf } from "../breakdown";
 import type { CategoryLabel, LabelOf } from "../categories";
 import type { Day, DayNames } from "../days";
-import { arcsOf, DONUT } from "../donut";
 import { typeAndDate } from "../event-types";
-import type { Money } from "../money";
+import { balanceOf, headline, usedLabel } from "../money/balance";
+import type { Money } from "../money/money";
+import { sumOf } from "../money/totals";
 import type { BudgetEvent, Expense } from "../records";
-import { counted, dotted } from "../text";
-import { balanceOf, headline, sumOf, usedLabel } from "../totals";
+import { slicesOf } from "../report/breakdown";
+import { arcsOf, DONUT } from "../report/donut";
+import { counted, dotted } from "../text/words";
 import { html, type Markup } from "./html";
 import { REPORT_STYLE } from "./report-style";
 

@@ -3,7 +3,7 @@ import type { Day } from "../days";
 import type { Expense } from "../records";
 import { containing } from "./search";
 
-export const filterRules = z.object({
+export const filterSchema = z.object({
   text: z.string().trim(),
   categoryIds: z.array(z.string()),
   includeUncategorised: z.boolean(),
@@ -13,7 +13,7 @@ export const filterRules = z.object({
   maxMinor: z.int().nonnegative().nullable(),
 });
 
-export type Filter = z.output<typeof filterRules>;
+export type Filter = z.output<typeof filterSchema>;
 type CategoryChoice = Pick<Filter, "categoryIds" | "includeUncategorised">;
 
 export const NO_FILTER: Filter = {

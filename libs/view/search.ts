@@ -1,6 +1,6 @@
 import { ascending } from "../collections";
 import type { Expense } from "../records";
-import { foldForSearch } from "../text";
+import { foldForSearch } from "../text/fold";
 
 type Folded = { name: string; note: string };
 
@@ -33,7 +33,7 @@ export function containing(typed: string): (expense: Expense) => boolean {
  * The latest expense for each past name that has a word starting with the text.
  * The name itself comes first, then names that start with it, each by recency.
  */
-export function namesakesOf(
+export function suggestionsFor(
   typed: string,
   past: readonly Expense[],
   limit: number,

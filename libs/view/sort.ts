@@ -2,12 +2,12 @@ import * as z from "zod";
 import { ascending } from "../collections";
 import type { Expense } from "../records";
 
-export const sortRules = z.object({
+export const sortSchema = z.object({
   sortField: z.enum(["date", "name", "amount"]),
   sortDir: z.enum(["asc", "desc"]),
 });
 
-export type Sort = z.output<typeof sortRules>;
+export type Sort = z.output<typeof sortSchema>;
 export type Sorter = (
   expenses: readonly Expense[],
   sort: Sort,

@@ -1,12 +1,12 @@
 import type * as z from "zod";
 import type { KeyValueStore } from "../ports";
 import type { Changes } from "../repository";
-import { filterRules, NO_FILTER } from "./filter";
-import { sortRules } from "./sort";
+import { filterSchema, NO_FILTER } from "./filter";
+import { sortSchema } from "./sort";
 
-const viewPrefsRules = sortRules.extend({ filter: filterRules });
+const viewPrefsSchema = sortSchema.extend({ filter: filterSchema });
 
-export type ViewPrefs = z.output<typeof viewPrefsRules>;
+export type ViewPrefs = z.output<typeof viewPrefsSchema>;
 
 export const DEFAULT_VIEW: ViewPrefs = {
   sortField: "date",
@@ -25,7 +25,7 @@ export async function readViewPrefs(
     const stored = await store.getItem(KEY_PREFIX + eventId);
     return stored === null
       ? DEFAULT_VIEW
-      : viewPrefsRules.parse(JSON.parse(stored));
+      : viewPrefsSchema.parse(JSON.parse(stored));
   } catch {
     return DEFAULT_VIEW;
   }

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { CategoryForm } from "@/components/categories/category-form";
 import { NotFound } from "@/components/ui/not-found";
-import { useCategories } from "@/hooks/use-overview";
-import { useRecord } from "@/hooks/use-record";
+import { useCategories } from "@/hooks/data/use-overview";
+import { useRecord } from "@/hooks/data/use-record";
 
 export default function CategoryFormRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();

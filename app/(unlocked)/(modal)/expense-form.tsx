@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ExpenseForm } from "@/components/expense-form/expense-form";
 import { NotFound } from "@/components/ui/not-found";
-import { Unloaded } from "@/components/ui/notice";
-import { useEvent } from "@/hooks/use-overview";
-import { useRecord } from "@/hooks/use-record";
-import { useSpending } from "@/hooks/use-spending";
+import { QueryFallback } from "@/components/ui/notice";
+import { useEvent } from "@/hooks/data/use-overview";
+import { useRecord } from "@/hooks/data/use-record";
+import { useSpending } from "@/hooks/data/use-spending";
 
 export default function ExpenseFormRoute(): ReactNode {
   const { eventId = "", id } = useLocalSearchParams<{
@@ -17,7 +17,7 @@ export default function ExpenseFormRoute(): ReactNode {
   const expense = useRecord(spending?.expenses ?? [], id);
 
   if (!event) return <NotFound what="Event" />;
-  if (!spending) return <Unloaded query={query} />;
+  if (!spending) return <QueryFallback query={query} />;
   if (id && !expense) return <NotFound what="Expense" />;
   return (
     <ExpenseForm key={id} event={event} spending={spending} expense={expense} />

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { FilterForm } from "@/components/filter/filter-form";
 import { NotFound } from "@/components/ui/not-found";
-import { Unloaded } from "@/components/ui/notice";
-import { useEvent } from "@/hooks/use-overview";
-import { useSpending } from "@/hooks/use-spending";
+import { QueryFallback } from "@/components/ui/notice";
+import { useEvent } from "@/hooks/data/use-overview";
+import { useSpending } from "@/hooks/data/use-spending";
 
 export default function FilterRoute(): ReactNode {
   const { eventId = "" } = useLocalSearchParams<{ eventId?: string }>();
@@ -15,6 +15,6 @@ export default function FilterRoute(): ReactNode {
   return spending ? (
     <FilterForm eventId={eventId} {...spending} />
   ) : (
-    <Unloaded query={query} />
+    <QueryFallback query={query} />
   );
 }

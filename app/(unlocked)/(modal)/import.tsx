@@ -2,11 +2,11 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ImportPreview } from "@/components/backup/import-preview";
 import { NotFound } from "@/components/ui/not-found";
-import { Unloaded } from "@/components/ui/notice";
-import { stagedImportAtom } from "@/hooks/atoms";
-import { useDeviceRecords } from "@/hooks/use-import-plans";
-import { useLastKnown } from "@/hooks/use-record";
-import { useDropImportOnLeave } from "@/hooks/use-stage-import";
+import { QueryFallback } from "@/components/ui/notice";
+import { useDeviceRecords } from "@/hooks/backup/use-import-plans";
+import { useDropImportOnLeave } from "@/hooks/backup/use-stage-import";
+import { useLastKnown } from "@/hooks/data/use-record";
+import { stagedImportAtom } from "@/state/atoms";
 
 export default function ImportRoute(): ReactNode {
   const current = useAtomValue(stagedImportAtom);
@@ -27,6 +27,6 @@ export default function ImportRoute(): ReactNode {
   return device.data ? (
     <ImportPreview staged={staged} device={device.data} />
   ) : (
-    <Unloaded query={device} />
+    <QueryFallback query={device} />
   );
 }

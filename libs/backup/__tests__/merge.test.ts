@@ -3,8 +3,8 @@ import { anyRecords } from "@/test/arbitraries";
 import {
   aBackup,
   aCategory,
+  aDeletion,
   aFirstLaunch,
-  aMarker,
   anEvent,
   anExpense,
   EVENT_ID,
@@ -15,7 +15,8 @@ import {
 import { fakeClock } from "@/test/fakes";
 import { installWith } from "@/test/sqlite";
 import { importInto, phones, phoneWith } from "@/test/two-phones";
-import { deletionOf, stampsFor } from "../../changes";
+import { deletionOf } from "../../changes/expenses";
+import { stampsFor } from "../../changes/stamps";
 import { byId } from "../../collections";
 import { planMerge } from "../plan";
 import { backupToJson, recordsOfEvent } from "../write";
@@ -68,7 +69,7 @@ it("shares one event, and nothing of any other", async () => {
   const shared = someRecords({
     categories: [music],
     expenses: [anExpense({ categoryId: music.id })],
-    deletions: [aMarker()],
+    deletions: [aDeletion()],
   });
   const device = await installWith(shared);
   await device.repository.write({
@@ -76,7 +77,7 @@ it("shares one event, and nothing of any other", async () => {
       categories: [secret],
       events: [anEvent({ id: other.eventId })],
       expenses: [anExpense({ ...other, categoryId: secret.id })],
-      deletions: [aMarker(other)],
+      deletions: [aDeletion(other)],
     },
   });
   expect(JSON.parse(await shareEvent(device))).toEqual(

@@ -1,8 +1,8 @@
 import {
   aBackup,
   aCategory,
+  aDeletion,
   aFirstLaunch,
-  aMarker,
   anEvent,
   anExpense,
   EARLIER,
@@ -121,7 +121,7 @@ it("fills an empty category on a tie, and only then", async () => {
 
 describe("a deletion", () => {
   const deletedAt = (time) => ({
-    deletions: [aMarker({ id: cake.id, deletedAt: time })],
+    deletions: [aDeletion({ id: cake.id, deletedAt: time })],
   });
   const present = { expenses: [cake] };
 

@@ -1,7 +1,7 @@
 import {
   aBackup,
   aCategory,
-  aMarker,
+  aDeletion,
   anEvent,
   anExpense,
   aPickedFile,
@@ -120,11 +120,11 @@ it.each([
   ["Expense 2, which has no fields.", { ...clean, expenses: [cake, null] }],
   [
     "Expense 1 (“Cake”), id: Is also listed as deleted.",
-    { ...clean, deletions: [aMarker({ id: cake.id })] },
+    { ...clean, deletions: [aDeletion({ id: cake.id })] },
   ],
   [
     "Deletion 1, eventId: Its event is not in the file.",
-    { ...clean, deletions: [aMarker({ eventId: uuid(404) })] },
+    { ...clean, deletions: [aDeletion({ eventId: uuid(404) })] },
   ],
   [
     "Event 1 (“Garden wedding”), budgetMinor: Cannot be negative.",

@@ -3,7 +3,7 @@ import { anyRecords } from "@/test/arbitraries";
 import {
   aBackup,
   aCategory,
-  aMarker,
+  aDeletion,
   anExpense,
   someRecords,
 } from "@/test/builders";
@@ -38,7 +38,7 @@ describe.each(Object.entries(EXPORTS))("a %s backup", (_, exportFrom) => {
     const records = someRecords({
       categories: [aCategory()],
       expenses: [anExpense(), anExpense({ note: "Торт" })],
-      deletions: [aMarker()],
+      deletions: [aDeletion()],
     });
     const whole = Buffer.from(await exportFrom(await phoneWith(0, records)));
     const inUse = [...whole.keys()].filter((index) => whole[index] !== 0);

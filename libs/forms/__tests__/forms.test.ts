@@ -1,15 +1,15 @@
 import { aCategory, uuid } from "@/test/builders";
-import { createMoney } from "../../money";
+import { createMoney } from "../../money/money";
 import { NO_FILTER } from "../../view/filter";
-import { eventFormRules } from "../event";
-import { expenseFormRules } from "../expense";
-import { filterFormRules } from "../filter";
-import { categoryFormRules, currencyFormRules } from "../settings";
+import { eventFormSchema } from "../event";
+import { expenseFormSchema } from "../expense";
+import { filterFormSchema } from "../filter";
+import { categoryFormSchema, currencyFormSchema } from "../settings";
 
 const money = createMoney({ tag: "en-US" }, "$");
 const FORMS = {
   expense: [
-    expenseFormRules(money),
+    expenseFormSchema(money),
     {
       id: uuid(1),
       name: "Cake",
@@ -21,19 +21,19 @@ const FORMS = {
     },
   ],
   event: [
-    eventFormRules(money),
+    eventFormSchema(money),
     { name: "Picnic", type: "other", budgetMinor: "5", date: null, note: "" },
   ],
   category: [
-    categoryFormRules([
+    categoryFormSchema([
       aCategory({ name: "Décor" }),
       aCategory({ name: "Straße" }),
     ]),
     { name: "Music", colour: "#12A594" },
   ],
-  currency: [currencyFormRules, {}],
+  currency: [currencyFormSchema, {}],
   filter: [
-    filterFormRules(money),
+    filterFormSchema(money),
     { ...NO_FILTER, minMinor: "", maxMinor: "" },
   ],
 };

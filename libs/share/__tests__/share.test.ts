@@ -2,7 +2,7 @@ import { parse } from "papaparse";
 import { aCategory, anEvent, anExpense } from "@/test/builders";
 import { labelsFrom } from "../../categories";
 import { createDayNames } from "../../days";
-import { createMoney } from "../../money";
+import { createMoney } from "../../money/money";
 import { expensesToCsv } from "../csv";
 import { exportName } from "../file-name";
 import { reportToHtml } from "../report";

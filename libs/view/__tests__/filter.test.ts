@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { anyExpenses, anyFilter } from "@/test/arbitraries";
 import { anExpense, uuid } from "@/test/builders";
-import { sumOf } from "../../totals";
+import { sumOf } from "../../money/totals";
 import { isExpense, withDayHeadings } from "../day-groups";
 import { applyFilter, countFilters, NO_FILTER } from "../filter";
-import { namesakesOf } from "../search";
+import { suggestionsFor } from "../search";
 
 const only = (expenses, filter) =>
   applyFilter(expenses, { ...NO_FILTER, ...filter });
@@ -102,7 +102,11 @@ it("suggests each past name once, with its latest category and the best match fi
     anExpense({ name: "Flowers for the arch", updatedAt: at(4) }),
     anExpense({ name: "Cauliflowers", updatedAt: at(6) }),
   ];
-  expect(namesakesOf("FLOWERS", past, 5)).toEqual([past[0], past[3], past[2]]);
-  expect(namesakesOf("flo", past, 1)).toEqual([past[3]]);
-  expect(namesakesOf(" ", past, 5)).toEqual([]);
+  expect(suggestionsFor("FLOWERS", past, 5)).toEqual([
+    past[0],
+    past[3],
+    past[2],
+  ]);
+  expect(suggestionsFor("flo", past, 1)).toEqual([past[3]]);
+  expect(suggestionsFor(" ", past, 5)).toEqual([]);
 });

@@ -5,8 +5,8 @@ import { EventTabs } from "@/components/event-detail/event-tabs";
 import { FloatingButton } from "@/components/ui/button";
 import { NotFound } from "@/components/ui/not-found";
 import { Screen } from "@/components/ui/screen";
-import { routes } from "@/hooks/routes";
-import { useEvent } from "@/hooks/use-overview";
+import { useEvent } from "@/hooks/data/use-overview";
+import { routes } from "@/libs/routes";
 
 export default function EventLayout(): ReactNode {
   const event = useEvent(useLocalSearchParams<{ id: string }>().id);

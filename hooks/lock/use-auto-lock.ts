@@ -2,9 +2,9 @@ import { useStore } from "jotai";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { toast } from "sonner-native";
-import { coveredAtom, lockedAtom } from "./atoms";
-import { useHasPin } from "./use-overview";
-import { useServices } from "./use-services";
+import { coveredAtom, lockedAtom } from "@/state/atoms";
+import { useServices } from "../app/use-services";
+import { useHasPin } from "../data/use-overview";
 
 /** With a PIN set, covers the app while it is away, and locks it if it is away too long. */
 export function useAutoLock(): void {

@@ -1,8 +1,8 @@
 import { useStore } from "jotai";
-import { firstLaunch } from "@/libs/changes";
-import { lockedAtom, stagedImportAtom } from "./atoms";
+import { firstLaunch } from "@/libs/changes/first-launch";
+import { lockedAtom, stagedImportAtom } from "@/state/atoms";
+import { useServices } from "../app/use-services";
 import { useCommit } from "./use-commit";
-import { useServices } from "./use-services";
 
 /** Returns the app to its first launch. */
 export function useErase(): () => Promise<void> {

@@ -7,8 +7,8 @@ import {
 import { useEffect, useMemo } from "react";
 import type { Expense } from "@/libs/records";
 import type { EventSummary, Repository } from "@/libs/repository";
-import { cacheKeys } from "./cache-keys";
-import { useServices } from "./use-services";
+import { cacheKeys } from "@/state/cache-keys";
+import { useServices } from "../app/use-services";
 
 /** Fewer expenses than this are read within a frame or two. */
 const LONG_LIST = 500;

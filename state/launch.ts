@@ -1,13 +1,13 @@
 import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { createStore } from "jotai";
-import { firstLaunch } from "@/libs/changes";
+import type { OpenServices, Services } from "@/hooks/app/use-services";
+import { firstLaunch } from "@/libs/changes/first-launch";
 import { createDayNames } from "@/libs/days";
 import { failAs } from "@/libs/errors";
 import { createGuard } from "@/libs/lock/guard";
 import { createSorter } from "@/libs/view/sort";
 import { lockedAtom } from "./atoms";
 import { cacheKeys } from "./cache-keys";
-import type { OpenServices, Services } from "./use-services";
 
 export type Launched = {
   services: OpenServices;

@@ -1,12 +1,12 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { labelsFrom, type LabelOf } from "@/libs/categories";
-import { createMoney, type Money } from "@/libs/money";
+import { createMoney, type Money } from "@/libs/money/money";
 import type { Category } from "@/libs/records";
 import type { EventSummary, Overview } from "@/libs/repository";
-import { cacheKeys } from "./cache-keys";
+import { cacheKeys } from "@/state/cache-keys";
+import { useServices } from "../app/use-services";
 import { useRecord } from "./use-record";
-import { useServices } from "./use-services";
 
 /** The overview is read at launch, so this never has to wait. */
 function useOverview<T>(select: (overview: Overview) => T): T {

@@ -5,11 +5,11 @@ import { toast } from "sonner-native";
 import { firstChoices } from "@/libs/backup/plan";
 import { readBackup } from "@/libs/backup/read";
 import { explain, failAs } from "@/libs/errors";
-import { lockedAtom, stagedImportAtom, type StagedImport } from "./atoms";
-import { cacheKeys } from "./cache-keys";
-import { haptics } from "./haptics";
+import { lockedAtom, stagedImportAtom, type StagedImport } from "@/state/atoms";
+import { cacheKeys } from "@/state/cache-keys";
+import { haptics } from "@/state/haptics";
+import { useServices } from "../app/use-services";
 import { deviceRecordsQuery } from "./use-import-plans";
-import { useServices } from "./use-services";
 
 /**
  * Picks and checks a file, and resolves to whether it is ready to preview. The

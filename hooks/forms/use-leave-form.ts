@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
-import { useGoBack } from "./use-go-back";
+import { useGoBack } from "../app/use-go-back";
 
 export type LeaveForm = {
   /** Leaves with no question, by going back unless another way is given. */

@@ -1,6 +1,6 @@
 import { useStore } from "jotai";
 import { toast } from "sonner-native";
-import { holdFileLimit } from "@/libs/backup/format";
+import { assertFileSize } from "@/libs/backup/format";
 import { backupToJson, recordsOfEvent } from "@/libs/backup/write";
 import { dayOf } from "@/libs/days";
 import { failAs } from "@/libs/errors";
@@ -10,9 +10,9 @@ import type { BudgetEvent, Expense } from "@/libs/records";
 import { expensesToCsv } from "@/libs/share/csv";
 import { exportName } from "@/libs/share/file-name";
 import { reportToHtml } from "@/libs/share/report";
-import { lockedAtom } from "./atoms";
-import { useLabelOf, useMoney } from "./use-overview";
-import { useServices } from "./use-services";
+import { lockedAtom } from "@/state/atoms";
+import { useServices } from "../app/use-services";
+import { useLabelOf, useMoney } from "../data/use-overview";
 
 /** Each makes a file and hands it to the share sheet. */
 type Exports = {
@@ -73,7 +73,7 @@ export function useExports(): Exports {
         );
         const content = new TextEncoder().encode(json);
         // Never hand out a backup that could not be imported.
-        holdFileLimit(content.length);
+        assertFileSize(content.length);
         return {
           name: exportName("json", now, event?.name),
           mimeType: "application/json",

@@ -1,5 +1,5 @@
+import type { Locale } from "../ports";
 import { parseAmount, type ParsedAmount } from "./parse-amount";
-import type { Locale } from "./ports";
 
 /** Writes and reads amounts for one locale and currency symbol. */
 export type Money = {

@@ -5,15 +5,15 @@ import {
 } from "@tanstack/react-query";
 import { useSetAtom } from "jotai";
 import { toast } from "sonner-native";
-import { eventExpensesAfter } from "@/libs/changes";
 import type { OnProgress } from "@/libs/progress";
 import type { Expense } from "@/libs/records";
 import type { Changes } from "@/libs/repository";
+import { eventExpensesAfter } from "@/libs/view/expense-list";
 import { outdatesViewPrefs, pruneViewPrefs } from "@/libs/view/view-prefs";
-import { draftsAtom, type Draft } from "./atoms";
-import { cacheKeys } from "./cache-keys";
-import { haptics } from "./haptics";
-import { useServices } from "./use-services";
+import { draftsAtom, type Draft } from "@/state/atoms";
+import { cacheKeys } from "@/state/cache-keys";
+import { haptics } from "@/state/haptics";
+import { useServices } from "../app/use-services";
 
 function patchExpenseLists(cache: QueryClient, changes: Changes): void {
   for (const [queryKey, expenses] of cache.getQueriesData<Expense[]>({

@@ -3,10 +3,10 @@ import { useState } from "react";
 import type { TextInput } from "react-native";
 import type * as z from "zod";
 import type { Explanation } from "@/libs/errors";
-import { haptics } from "./haptics";
+import { haptics } from "@/state/haptics";
+import { useTask } from "../app/use-task";
 import { useKeepOnLock, useResumedInput } from "./use-draft";
 import { useLeaveForm, type LeaveForm } from "./use-leave-form";
-import { useTask } from "./use-task";
 
 type TextKey<Input> = {
   [Key in keyof Input]: Input[Key] extends string | null ? Key : never;
@@ -45,16 +45,17 @@ type Options<Input, Fields> = {
   title: string;
   /** The form's own address, at which a draft is resumed. */
   href: string;
-  rules: z.ZodType<Fields, Input>;
+  schema: z.ZodType<Fields, Input>;
   initial: () => Input;
   /** Shows errors while typing, and not only after a try to save. */
   eager?: boolean;
 };
 
 /** The first message for each field, in the order of the fields. */
-function faultsIn(values: unknown, rules: z.ZodType): Record<string, string> {
+function faultsIn(values: unknown, schema: z.ZodType): Record<string, string> {
   const faults: Record<string, string> = {};
-  for (const { path, message } of rules.safeParse(values).error?.issues ?? []) {
+  for (const { path, message } of schema.safeParse(values).error?.issues ??
+    []) {
     faults[String(path[0])] ??= message;
   }
   return faults;
@@ -63,7 +64,7 @@ function faultsIn(values: unknown, rules: z.ZodType): Record<string, string> {
 export function useForm<Input extends Record<string, unknown>, Fields>({
   title,
   href,
-  rules,
+  schema,
   initial,
   eager = false,
 }: Options<Input, Fields>): Form<Input, Fields> {
@@ -73,7 +74,7 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
   const { values, errors, setValues, resetForm, validateForm } =
     useFormik<Input>({
       initialValues: useResumedInput<Input>(href) ?? pristine,
-      validate: (typed) => faultsIn(typed, rules),
+      validate: (typed) => faultsIn(typed, schema),
       validateOnMount: eager,
       // A form can have two ways to save, so each goes through `submit`.
       onSubmit() {},
@@ -97,7 +98,7 @@ export function useForm<Input extends Record<string, unknown>, Fields>({
 
   function submit(save: Save<Fields>): void {
     task.run(async () => {
-      const parsed = rules.safeParse(values);
+      const parsed = schema.safeParse(values);
       if (parsed.success) return save(parsed.data);
       haptics.refuse();
       const [firstBad = ""] = Object.keys(await validateForm());

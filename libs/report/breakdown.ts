@@ -1,7 +1,7 @@
-import type { CategoryLabel, LabelOf } from "./categories";
-import { ascending } from "./collections";
-import type { Expense } from "./records";
-import { proportion, sumOf, sumsBy } from "./totals";
+import type { CategoryLabel, LabelOf } from "../categories";
+import { ascending } from "../collections";
+import { proportion, sumOf, sumsBy } from "../money/totals";
+import type { Expense } from "../records";
 
 export type Slice = {
   category: CategoryLabel;

@@ -5,8 +5,8 @@ import {
   writeViewPrefs,
   type ViewPrefs,
 } from "@/libs/view/view-prefs";
-import { cacheKeys } from "./cache-keys";
-import { useServices } from "./use-services";
+import { cacheKeys } from "@/state/cache-keys";
+import { useServices } from "../app/use-services";
 
 /** An event's sort and filter, undefined until they are read, and a way to change them. */
 export function useViewPrefs(

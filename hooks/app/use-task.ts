@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { explain, type Explanation } from "@/libs/errors";
 import type { OnProgress } from "@/libs/progress";
-import { haptics } from "./haptics";
+import { haptics } from "@/state/haptics";
 
 type Task<Job> = {
   /** Does nothing while an earlier job is running, so a double tap starts one. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useServices } from "./use-services";
+import { useServices } from "../app/use-services";
 
 const TICK_MS = 250;
 

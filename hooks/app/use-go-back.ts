@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { routes } from "./routes";
+import { routes } from "@/libs/routes";
 
 /** Leaves this screen. Does nothing once it is left, so a double tap goes back one step. */
 export function useGoBack(): () => void {

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_MINOR } from "./limits";
+import { MAX_AMOUNT_MINOR } from "../limits";
 
 export type AmountFault =
   "missing" | "not-an-amount" | "too-precise" | "negative" | "too-large";

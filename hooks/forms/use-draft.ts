@@ -1,6 +1,6 @@
 import { useStore } from "jotai";
 import { useEffect, useEffectEvent, useState } from "react";
-import { draftsAtom, lockedAtom, type Draft } from "./atoms";
+import { draftsAtom, lockedAtom, type Draft } from "@/state/atoms";
 
 /** The input that this form held when the lock last interrupted it. */
 export function useResumedInput<Input>(href: string): Input | undefined {

@@ -1,11 +1,12 @@
 import * as fc from "fast-check";
 import { anyAmount, anyExpenses, CATEGORIES } from "@/test/arbitraries";
 import { anExpense } from "@/test/builders";
-import { slicesOf } from "../breakdown";
-import { labelsFrom } from "../categories";
-import { arcPath, arcsOf } from "../donut";
+import { labelsFrom } from "../../categories";
+import { slicesOf } from "../../report/breakdown";
+import { arcPath, arcsOf } from "../../report/donut";
+import { balanceOf, headlineInFull } from "../balance";
 import { createMoney } from "../money";
-import { balanceOf, headlineInFull, sumOf } from "../totals";
+import { sumOf } from "../totals";
 
 const money = createMoney({ tag: "en-US" }, "$");
 const labelOf = labelsFrom(CATEGORIES);

@@ -1,5 +1,5 @@
+import { sumOf } from "../money/totals";
 import type { Slice } from "./breakdown";
-import { sumOf } from "./totals";
 
 /** The ring's measures, in the units of a square SVG view box. */
 export const DONUT = { size: 200, radius: 87, thickness: 26 } as const;

@@ -7,17 +7,17 @@ import { useSetAtom } from "jotai";
 import { useEffect, useMemo } from "react";
 import { toast } from "sonner-native";
 import {
+  modesFor,
   planMerge,
   planReplace,
-  modesFor,
   type ImportChoices,
   type ImportPlan,
 } from "@/libs/backup/plan";
 import type { Records } from "@/libs/records";
 import type { Repository } from "@/libs/repository";
-import { stagedImportAtom, type ReadyImport } from "./atoms";
-import { cacheKeys } from "./cache-keys";
-import { useServices } from "./use-services";
+import { stagedImportAtom, type ReadyImport } from "@/state/atoms";
+import { cacheKeys } from "@/state/cache-keys";
+import { useServices } from "../app/use-services";
 
 /** Every record on the device. That is a lot to hold, so it is not kept for long. */
 export function deviceRecordsQuery(
