@@ -4,13 +4,14 @@ const globals = require("globals");
 
 /** Each part of the product, and the other parts that it may import. */
 const LAYERS = {
-  app: ["components", "hooks", "libs"],
-  components: ["hooks", "libs"],
-  hooks: ["libs"],
+  app: ["components", "hooks", "state", "libs"],
+  components: ["hooks", "state", "libs"],
+  hooks: ["state", "libs"],
+  state: ["libs"],
   libs: [],
   db: ["libs"],
   device: ["db", "libs"],
-  "root.tsx": ["components", "hooks", "libs"],
+  "root.tsx": ["components", "state", "libs"],
   "index.tsx": ["root.tsx", "device"],
 };
 const PLACES = [
@@ -73,6 +74,14 @@ module.exports = defineConfig([
     ignores: ["**/__tests__/**"],
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Modal"],
+          message: "iOS can fail to dismiss one. Use Sheet or Dialog.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         ...MISSING_FROM_HERMES.map((entry) => ({ ...entry, message })),

@@ -5,8 +5,10 @@ import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
 import { DayPicker } from "@/device/day-picker";
 import { files } from "@/device/files";
+import { haptics } from "@/device/haptics";
 import { hasher } from "@/device/hasher";
 import { phoneLocale } from "@/device/locale";
+import { logError } from "@/device/log";
 import { Root, type Services } from "./root";
 
 const services: Services = {
@@ -18,6 +20,8 @@ const services: Services = {
   hasher,
   files,
   appSwitcher,
+  haptics,
+  logError,
   DayPicker,
 };
 

@@ -40,7 +40,12 @@ const phone = (platform) => ({
   testMatch: ["<rootDir>/{device,test/screens}/**/*.test.{ts,tsx}"],
   transform: transform(platform),
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
-  moduleNameMapper: alias,
+  moduleNameMapper: {
+    ...alias,
+    // Its build for React Native is in .mjs files, which Jest will not load.
+    "^lucide-react-native/(.*)$":
+      "<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js",
+  },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   // A toast must not expire because the machine is slow.
   fakeTimers: { enableGlobally: true },

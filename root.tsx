@@ -5,9 +5,9 @@ import { Backdrop } from "@/components/shell/backdrop";
 import { LaunchNotice } from "@/components/shell/launch-notice";
 import { Providers } from "@/components/shell/providers";
 import { useAppFonts } from "@/components/ui/use-app-fonts";
-import type { Services } from "@/hooks/app/use-services";
 import { explain, type Explanation } from "@/libs/errors";
 import { launch, type Launched } from "@/state/launch";
+import type { Services } from "@/state/services";
 
 export type { Services };
 
@@ -24,9 +24,10 @@ export function Root({ services }: { services: Services }): ReactNode {
 
   useEffect(() => {
     if (outcome === null) {
-      launch(services).then(setOutcome, (error) =>
-        setOutcome({ failure: explain(error) }),
-      );
+      launch(services).then(setOutcome, (error) => {
+        services.logError(error);
+        setOutcome({ failure: explain(error) });
+      });
     }
   }, [outcome, services]);
 

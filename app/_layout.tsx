@@ -1,10 +1,10 @@
 import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { PrivacyCover } from "@/components/overlays/privacy-cover";
 import { RouterTheme } from "@/components/shell/router-theme";
-import { PrivacyCover } from "@/components/ui/privacy-cover";
 import { useAutoLock } from "@/hooks/lock/use-auto-lock";
-import { lockedAtom } from "@/state/atoms";
+import { lockedAtom } from "@/state/lock";
 
 /** Every screen but the lock is under `(unlocked)`, so a new one is guarded from the start. */
 export default function LockLayout(): ReactNode {

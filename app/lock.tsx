@@ -2,14 +2,14 @@ import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { ForgotPin } from "@/components/lock/forgot-pin";
 import { PinChallenge } from "@/components/lock/pin-challenge";
+import { BareScreen } from "@/components/screen/screen";
 import { Mark } from "@/components/ui/mark";
-import { Screen } from "@/components/ui/screen";
-import { lockedAtom } from "@/state/atoms";
+import { lockedAtom } from "@/state/lock";
 
 export default function LockRoute(): ReactNode {
   const setLocked = useSetAtom(lockedAtom);
   return (
-    <Screen>
+    <BareScreen>
       <PinChallenge
         prompt="Enter PIN"
         keyTone="card"
@@ -17,6 +17,6 @@ export default function LockRoute(): ReactNode {
         below={<ForgotPin />}
         onPass={() => setLocked(false)}
       />
-    </Screen>
+    </BareScreen>
   );
 }

@@ -1,5 +1,5 @@
+import { useFieldStyles } from "@/components/fields/field";
 import { TextButton } from "@/components/ui/button";
-import { useFieldStyles } from "@/components/ui/field";
 import { HStack } from "@/components/ui/layout";
 import { SchemeContext, usePalette } from "@/components/ui/theme";
 import { SIZE, TYPE } from "@/components/ui/tokens";

@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
+import { logError } from "@/device/log";
 import { Root, type Services } from "@/root";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
@@ -27,7 +28,9 @@ const services: Services = {
   locale: { tag: navigator.language },
   hasher: browserHasher,
   files: browserFiles,
-  // A browser has no app switcher.
+  logError,
+  // A browser has neither of these.
+  haptics: { select() {}, confirm() {}, refuse() {} },
   appSwitcher: { setHidden: async () => {} },
   DayPicker: BrowserDayPicker,
 };

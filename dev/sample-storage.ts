@@ -1,6 +1,6 @@
 import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
-import { findByName } from "@/libs/categories";
+import { categoryFinder } from "@/libs/categories";
 import { stampsFor } from "@/libs/changes/stamps";
 import { dayOf, shiftDay } from "@/libs/days";
 import { hashPin } from "@/libs/lock/pin-hash";
@@ -33,7 +33,8 @@ function sampleRecords(categories: Category[], now: Date): Records {
     expenses.forEach(
       ([daysAgo, name, amountMinor, category, note = null], index) => {
         const logged = subDays(now.getTime() - index, daysAgo);
-        const categoryId = findByName(categories, category ?? "")?.id ?? null;
+        const categoryId =
+          categoryFinder(categories)(category ?? "")?.id ?? null;
         records.expenses.push({
           id: newId(),
           eventId,

@@ -5,7 +5,7 @@ import {
 } from "expo-sqlite";
 import type { Connection, SqlValue } from "@/db/connection";
 import { sqliteStorage } from "@/db/open-storage";
-import type { OpenStorage } from "@/libs/ports";
+import type { OpenStorage, Storage } from "@/libs/ports";
 
 const OPTIONS = { useNewConnection: true };
 
@@ -20,7 +20,8 @@ function asConnection(database: SQLiteDatabase): Connection {
           );
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // After a failure this fails too, and would hide the first error.
+        await statement.finalizeAsync().catch(() => {});
       }
     },
     inTransaction: () => database.isInTransactionAsync(),
@@ -29,10 +30,18 @@ function asConnection(database: SQLiteDatabase): Connection {
   };
 }
 
+/** Opens the file once. Android mounts the app again, in the same runtime, when it recreates the activity. */
 export function storageIn(fileName: string): OpenStorage {
-  return sqliteStorage({
+  const open = sqliteStorage({
     open: async () => asConnection(await openDatabaseAsync(fileName, OPTIONS)),
     openCopy: async (bytes) =>
       asConnection(await deserializeDatabaseAsync(bytes, OPTIONS)),
   });
+  let opened: Promise<Storage> | null = null;
+
+  return (seed) =>
+    (opened ??= open(seed).catch((error) => {
+      opened = null;
+      throw error;
+    }));
 }

@@ -1,14 +1,10 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
 import type { Files } from "@/libs/ports";
-
-const EXPORTS_FOLDER = "Exports";
-/** Where expo-print writes. */
-const PRINT_FOLDER = "Print";
+import { cacheFile, clearCache } from "./cache-folders";
+import { pick } from "./pick-file";
 
 // In points. iOS takes its margins from here, and Android from the page's CSS.
 const A4 = { width: 595, height: 842 };
@@ -26,9 +22,7 @@ async function offer(
   if (sheetIsOpen) return;
   sheetIsOpen = true;
   try {
-    const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
-    folder.create({ idempotent: true });
-    const file = new File(folder, name);
+    const file = cacheFile("Exports", name);
     await fill(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   } finally {
@@ -36,30 +30,21 @@ async function offer(
   }
 }
 
+function writeWhole(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  // On a nearly full disk, Android writes what fits and reports no error.
+  if (file.size !== bytes.length) {
+    file.delete();
+    throw new Error("The file was cut short");
+  }
+}
+
 export const files: Files = {
-  async pick() {
-    // Every type, since filters grey out good backups. No copy to the cache, since
-    // that would read a huge file whole before its size could be refused.
-    const { assets } = await getDocumentAsync({
-      type: "*/*",
-      copyToCacheDirectory: false,
-    });
-    if (!assets?.[0]) return null;
-    const { uri, name, size } = assets[0];
-    const file = new File(uri);
-    return {
-      name,
-      size: size ?? file.size,
-      read: () => file.bytes(),
-      release() {
-        // iOS hands over a temporary copy. Android hands over the person's own file.
-        if (Platform.OS === "ios" && file.exists) file.delete();
-      },
-    };
-  },
+  pick,
+  clearCache,
 
   share: ({ name, mimeType, content }) =>
-    offer(name, mimeType, (file) => file.write(content)),
+    offer(name, mimeType, (file) => writeWhole(file, content)),
 
   sharePdf: ({ name, html }) =>
     offer(name, "application/pdf", async (file) => {
@@ -75,11 +60,4 @@ export const files: Files = {
       });
       await new File(uri).move(file, { overwrite: true });
     }),
-
-  async clearCache() {
-    for (const name of [EXPORTS_FOLDER, PRINT_FOLDER]) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
-  },
 };

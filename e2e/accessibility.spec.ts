@@ -1,4 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
+import { aBackup, aCategory, anExpense } from "@/test/builders";
 import { asFile, expect, PIN, test, TWO_EVENTS } from "./fixtures";
 
 /** Each step starts where the one before it ends. */
@@ -110,8 +111,13 @@ test("the keyboard alone logs, sorts, reports and deletes", async ({
   await reach(app.button(/^Sort/));
   await reach(app.radio("Name, A to Z"));
   await reach(app.button("Share event"));
-  await expect(app.dialog).toBeVisible();
+  for (const key of [...Array(7).fill("Tab"), ...Array(7).fill("Shift+Tab")]) {
+    await expect(app.dialog.locator(":focus")).toHaveCount(1);
+    await page.keyboard.press(key);
+  }
+  await expect(app.button("Back")).toHaveCount(0);
   await page.keyboard.press("Escape");
+  await expect(app.button("Share event")).toBeFocused();
   await reach(app.tab("Report"));
   await reach(app.item("Other"));
   await reach(app.item("Band"));
@@ -128,7 +134,7 @@ test.describe("on the narrowest phone", () => {
   const doubleText = (page) =>
     page.evaluate(() => {
       for (const { style, selectorText } of [...document.styleSheets].flatMap(
-        (sheet) => [...sheet.cssSchema],
+        (sheet) => [...sheet.cssRules],
       )) {
         if (selectorText?.startsWith(".r-") && style.fontSize) {
           style.fontSize = `${parseFloat(style.fontSize) * 2}px`;
@@ -157,6 +163,45 @@ test.describe("on the narrowest phone", () => {
     await expect.poll(cutOff).toEqual([false, false, false, false]);
     await doubleText(page);
     await expect.poll(cutOff).toEqual([false, false, false, false]);
+  });
+
+  test("long names show whole, and so does a large amount in a labelled box", async ({
+    app,
+    page,
+  }) => {
+    const categories = ["bride", "groom"].map((side) =>
+      aCategory({ name: `Accommodation (${side} family)` }),
+    );
+    const expenses = ["villa by the lake", "caterer and the buffet"].map(
+      (what, index) =>
+        anExpense({
+          name: `Deposit for the ${what}`,
+          amountMinor: 11_800_00,
+          categoryId: categories[index].id,
+        }),
+    );
+    const expectWhole = async (texts) => {
+      await expect(texts).toHaveCount(2);
+      const cut = await texts.evaluateAll((lines) =>
+        lines.filter(
+          (line) =>
+            line.scrollWidth > line.clientWidth ||
+            line.scrollHeight > line.clientHeight + 1,
+        ),
+      );
+      expect(cut).toHaveLength(0);
+    };
+    await app.restore(aBackup({ categories, expenses }));
+    await app.item("Garden wedding").click();
+    await expectWhole(page.getByText(/^Deposit for/));
+    await app.tab("Report").click();
+    await expectWhole(page.getByText(/^Accommodation/));
+
+    await app.tab("Expenses").click();
+    await app.tap("Filter");
+    await app.fill({ Minimum: "10,000,000.00", Maximum: "99,999,999.99" });
+    await expectWhole(app.field(/^M..imum$/));
+    await expect(app.text("Minimum")).toBeVisible();
   });
 
   test("at 200% text, form buttons and PIN keys can be reached", async ({

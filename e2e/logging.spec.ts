@@ -24,7 +24,18 @@ test("a name from another event brings its category", async ({
   await app.tap("Café · Food & Drink");
   await expect(app.field("Amount")).toBeFocused();
   await expect(app.radio("Food & Drink")).toBeChecked();
+});
+
+test("a chosen category stays until None is tapped", async ({
+  wedding: app,
+}) => {
+  await app.tap("Add expense");
   await app.radio("Food & Drink").click();
+  await app.radio("Food & Drink").click();
+  await app.fill({ Name: "Tra" });
+  await app.tap("Train");
+  await expect(app.radio("Food & Drink")).toBeChecked();
+  await app.radio("None").click();
   await expect(app.radio("Food & Drink")).not.toBeChecked();
 });
 
@@ -74,7 +85,7 @@ test("bad input gets a message, and the first bad field takes the focus", async 
   await app.tap("Save");
   await expect(app.alert).toHaveText([
     "Enter a name",
-    "Use no more than 2 decimals",
+    "For thousands, type 1234. Use no more than 2 decimals",
   ]);
   await expect(app.field("Name")).toBeFocused();
   await app.fill({ Name: "Band" });
@@ -96,7 +107,8 @@ test("a short swipe does nothing, and each of several long ones can be undone", 
   await expectRows(app, "Hall", "Flowers");
   await app.swipe("Hall");
   await expect(app.summary).toContainText("$920.00");
-  for (const name of ["Cake", "Hall"]) {
+  await expect(app.button("Undo")).toHaveCount(1);
+  for (const name of ["Hall", "Cake"]) {
     await page
       .getByRole("status")
       .filter({ hasText: name })

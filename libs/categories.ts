@@ -1,6 +1,6 @@
 import { byId } from "./collections";
 import { UNCATEGORISED, type Category } from "./records";
-import { foldCase } from "./text/fold";
+import { foldCase, foldName } from "./text/fold";
 
 export const SWATCHES = {
   Indigo: "#5B5BD6",
@@ -35,12 +35,14 @@ export function labelsFrom(categories: readonly Category[]): LabelOf {
   return (categoryId) => known.get(categoryId ?? "") ?? UNCATEGORISED;
 }
 
-export function findByName(
+/** Finds categories by a name as it reads. Of two that differ only in spacing, the exact one wins. */
+export function categoryFinder(
   categories: readonly Category[],
-  name: string,
-): Category | undefined {
-  const folded = foldCase(name);
-  return categories.find((category) => foldCase(category.name) === folded);
+): (name: string) => Category | undefined {
+  const indexBy = (fold: (name: string) => string): Map<string, Category> =>
+    new Map(categories.map((category) => [fold(category.name), category]));
+  const [exact, loose] = [indexBy(foldCase), indexBy(foldName)];
+  return (name) => exact.get(foldCase(name)) ?? loose.get(foldName(name));
 }
 
 export function leastUsedColour(categories: readonly Category[]): string {
@@ -60,7 +62,7 @@ export function categoryNamed(
   now: Date,
 ): Category {
   return (
-    findByName(categories, name) ?? {
+    categoryFinder(categories)(name) ?? {
       id: newId(),
       name,
       colour: leastUsedColour(categories),

@@ -21,3 +21,37 @@ export function toggled<T>(items: readonly T[], item: T): T[] {
     ? items.filter((other) => other !== item)
     : [...items, item];
 }
+
+/** Adds items to a sorted list. It finds each one's place by halving, so a few items cost a few comparisons. */
+export function insertSorted<T>(
+  sorted: readonly T[],
+  items: readonly T[],
+  compare: (a: T, b: T) => number,
+): T[] {
+  const merged: T[] = [];
+  let next = 0;
+  for (const item of [...items].sort(compare)) {
+    let low = next;
+    let high = sorted.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (compare(sorted[middle]!, item) < 0) low = middle + 1;
+      else high = middle;
+    }
+    while (next < low) merged.push(sorted[next++]!);
+    merged.push(item);
+  }
+  return merged.concat(sorted.slice(next));
+}
+
+/** The entries of `next` that `base` does not already have. */
+export function changedEntries<T extends object>(
+  base: T,
+  next: Partial<T>,
+): Partial<T> {
+  return Object.fromEntries(
+    Object.entries(next).filter(
+      ([key, value]) => value !== base[key as keyof T],
+    ),
+  ) as Partial<T>;
+}

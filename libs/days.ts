@@ -34,8 +34,7 @@ export function distanceTo(day: Day, today: Day): string {
 export type DayNames = {
   /** "Jun 12, 2027" */
   plain(day: Day): string;
-  /** "Sat, Jun 12, 2027" */
-  withWeekday(day: Day): string;
+
   /** "Today", "Yesterday", "Jun 12" within this year, or else the plain name. */
   brief(day: Day, today: Day): string;
 };
@@ -59,7 +58,7 @@ export function createDayNames(localeTag: string): DayNames {
 
   return {
     plain,
-    withWeekday: naming({ year: "numeric", weekday: "short" }),
+
     brief(day, today) {
       if (day === today) return "Today";
       if (day === shiftDay(today, -1)) return "Yesterday";

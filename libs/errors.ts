@@ -14,6 +14,11 @@ const WORDING = {
     detail: "Nothing was changed. Update Bunting to open it.",
   },
   "write-failed": { title: "Could not save — device storage may be full" },
+  "write-refused": {
+    title: "Could not save",
+    detail:
+      "Something that it belongs to has been changed or deleted. Nothing was saved.",
+  },
   "too-many-expenses": {
     title: `Bunting holds up to ${counted(MAX_EXPENSES, "expense")}`,
     detail: "This would go past that limit, so nothing was changed.",
@@ -68,6 +73,10 @@ export function failAs(
       ? cause
       : new AppError(problem, { detail, cause });
   };
+}
+
+export function rootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? rootCause(error.cause) : error;
 }
 
 /** What to tell a person about an error. A raw error never reaches a screen. */

@@ -1,5 +1,6 @@
 import type { DayNames } from "./days";
 import type { BudgetEvent, EventType } from "./records";
+import { foldName } from "./text/fold";
 import { dotted } from "./text/words";
 
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
@@ -10,10 +11,14 @@ export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   other: "Other",
 };
 
-/** "Wedding · Jun 12, 2027" */
+/** "Wedding · Jun 12, 2027". An event that is named after its type does not say it twice. */
 export function typeAndDate(
-  { type, date }: BudgetEvent,
+  { name, type, date }: BudgetEvent,
   dayNames: DayNames,
 ): string {
-  return dotted(EVENT_TYPE_NAMES[type], date && dayNames.plain(date));
+  const typeName = EVENT_TYPE_NAMES[type];
+  return dotted(
+    foldName(typeName) !== foldName(name) && typeName,
+    date && dayNames.plain(date),
+  );
 }

@@ -47,7 +47,7 @@ export interface PickedFile {
 export type OutgoingFile = {
   name: string;
   mimeType: string;
-  content: string | Uint8Array;
+  content: Uint8Array;
 };
 export type OutgoingPdf = { name: string; html: string };
 
@@ -65,6 +65,15 @@ export interface AppSwitcher {
   /** Whether the system's list of recent apps hides this app's content. */
   setHidden(hidden: boolean): Promise<void>;
 }
+
+export interface Haptics {
+  select(): void;
+  confirm(): void;
+  refuse(): void;
+}
+
+/** Leaves a trace of an unexpected failure, on the device only. */
+export type LogError = (error: unknown) => void;
 
 export type Locale = {
   tag: string;

@@ -4,7 +4,7 @@ import { MAX_AMOUNT_MINOR, MAX_LENGTH } from "./limits";
 import { fitsLength } from "./text/characters";
 import { foldCase } from "./text/fold";
 
-// Forms and imports share these rules, so whatever the app saves it can import.
+// Forms and imports share these schemas, so whatever the app saves it can import.
 
 export const SCHEMA_VERSION = 1;
 export const EVENT_TYPES = [
@@ -19,6 +19,8 @@ export const UNCATEGORISED = {
   name: "Uncategorised",
   colour: "#8E8E93",
 } as const;
+
+export const RESERVED_NAME = "That name is kept for expenses with no category";
 
 // With the u flag, the surrogate range matches only a half that stands alone.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -102,7 +104,7 @@ export const categorySchema = z.object({
     .min(1, "Enter a name")
     .refine(
       (value) => foldCase(value) !== foldCase(UNCATEGORISED.name),
-      "That name is kept for expenses with no category",
+      RESERVED_NAME,
     ),
   colour: z
     .string("Must be text")

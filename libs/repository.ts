@@ -58,6 +58,15 @@ export interface Repository {
   write(changes: Changes, onProgress?: OnProgress): Promise<void>;
 }
 
+/** Whether a write removes this record by name, or along with all the others. */
+export function removes(
+  { clear, remove }: Changes,
+  kind: RecordKind,
+  id: string,
+): boolean {
+  return Boolean(clear || remove?.[kind]?.includes(id));
+}
+
 export function countRecords(
   records: Partial<Record<RecordKind, unknown[]>>,
 ): number {

@@ -16,4 +16,7 @@ export const routes = {
   removePin: "/remove-pin",
   import: "/import",
   about: "/about",
+  /** A form's address, with the draft that it is to start from. */
+  resuming: (href: string, draftId: string): string =>
+    `${href}${href.includes("?") ? "&" : "?"}draft=${draftId}`,
 };

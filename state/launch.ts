@@ -1,65 +1,54 @@
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import { createStore } from "jotai";
-import type { OpenServices, Services } from "@/hooks/app/use-services";
 import { firstLaunch } from "@/libs/changes/first-launch";
 import { createDayNames } from "@/libs/days";
 import { failAs } from "@/libs/errors";
 import { createGuard } from "@/libs/lock/guard";
-import { createSorter } from "@/libs/view/sort";
-import { lockedAtom } from "./atoms";
-import { cacheKeys } from "./cache-keys";
+import { pruneViewPrefs } from "@/libs/view/view-prefs";
+import { createCommit, type ChangeListener } from "./commit";
+import { pruneDrafts } from "./drafts";
+import { lockedAtom } from "./lock";
+import { createCache, overviewQuery } from "./queries";
+import { refreshCache } from "./refresh";
+import type { OpenServices, Services } from "./services";
+import type { Store } from "./store";
+import { pruneUndo } from "./undo";
 
 export type Launched = {
   services: OpenServices;
   cache: QueryClient;
-  store: ReturnType<typeof createStore>;
+  store: Store;
 };
-
-// By default screens hear of new data after a timer, which shows the old balance for a frame.
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
-
-function createCache(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // Only the app's own writes change its data, and none of them needs a network.
-      queries: {
-        networkMode: "always",
-        staleTime: Infinity,
-        gcTime: Infinity,
-        retry: false,
-      },
-      mutations: { networkMode: "always", gcTime: 0 },
-    },
-  });
-}
 
 /** Opens the storage and reads what the first screen needs, including whether that is the lock. */
 export async function launch(services: Services): Promise<Launched> {
-  const { openStorage, newId, clock, hasher, files, locale } = services;
-  const storage = await openStorage(firstLaunch(newId, clock.now()));
+  const { newId, clock, files, haptics, locale, preferences, logError } =
+    services;
+  const storage = await services.openStorage(firstLaunch(newId, clock.now()));
+  const opened = { ...services, ...storage };
   const overview = await storage.repository
     .overview()
     .catch(failAs("cannot-open"));
 
-  const cache = createCache();
-  cache.setQueryData(cacheKeys.overview, overview);
+  const cache = createCache(logError);
+  cache.setQueryData(overviewQuery(opened).queryKey, overview);
   const store = createStore();
   store.set(lockedAtom, overview.settings.pinHash !== null);
+  const guard = createGuard(opened, overview.settings);
+
+  const listeners: ChangeListener[] = [
+    (changes) => refreshCache(cache, opened, changes),
+    (changes) => pruneViewPrefs(preferences, changes),
+    (changes) => pruneDrafts(store, changes),
+    (changes) => pruneUndo(store, changes),
+    ({ settings = {} }) => guard.adopt(settings),
+    () => haptics.confirm(),
+  ];
+  const commit = createCommit(storage.repository, listeners, logError);
 
   // Not right after sharing, when the receiving app may still be reading the file.
-  files.clearCache().catch(() => {});
+  files.clearCache().catch(logError);
 
-  const guard = createGuard(
-    { repository: storage.repository, clock, hasher },
-    overview.settings,
-  );
-  const localised = {
-    dayNames: createDayNames(locale.tag),
-    sort: createSorter(locale.tag),
-  };
-  return {
-    services: { ...services, ...storage, ...localised, guard },
-    cache,
-    store,
-  };
+  const dayNames = createDayNames(locale.tag);
+  return { services: { ...opened, commit, guard, dayNames }, cache, store };
 }

@@ -32,7 +32,7 @@ function checkReferences({ categories, events, expenses, deletions }) {
   const isOrphan = ({ eventId, categoryId }) =>
     !parents.has(eventId) || (categoryId && !parents.has(categoryId));
   if ([...expenses, ...deletions].some(isOrphan)) {
-    throw new AppError("write-failed");
+    throw new AppError("write-refused");
   }
 }
 

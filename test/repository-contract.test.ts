@@ -1,7 +1,8 @@
 import { byId } from "@/libs/collections";
 import { MAX_AMOUNT_MINOR, MAX_EXPENSES } from "@/libs/limits";
 import { DEFAULT_SETTINGS } from "@/libs/records";
-import { eventExpensesAfter } from "@/libs/view/expense-list";
+import { listAfter } from "@/libs/view/expense-list";
+import { DEFAULT_VIEW } from "@/libs/view/view-prefs";
 import {
   aCategory,
   aDeletion,
@@ -131,9 +132,7 @@ describe.each([
       put: { events: [trip], expenses: [band] },
       settings: { currencySymbol: "€" },
     };
-    await expect(repository.write(changes)).rejects.toThrow(
-      "Could not save — device storage may be full",
-    );
+    await expect(repository.write(changes)).rejects.toThrow(/^Could not save$/);
     expect(await repository.records()).toEqual(records);
     expect((await repository.overview()).settings).toEqual(DEFAULT_SETTINGS);
   });
@@ -163,8 +162,9 @@ describe.each([
     { clear: true, put: { events: [anEvent()], expenses: [cake] } },
   ])("agrees with the patch that loaded lists get (%#)", async (changes) => {
     await repository.write(changes);
+    const list = { view: DEFAULT_VIEW, expenses: [band, cake] };
     expect(await repository.expensesOf(EVENT_ID)).toEqual(
-      eventExpensesAfter(EVENT_ID, [band, cake], changes),
+      listAfter(EVENT_ID, list, changes, "en").expenses,
     );
   });
 

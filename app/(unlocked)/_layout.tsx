@@ -1,7 +1,8 @@
 import { Stack, type ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
+import { UndoToast } from "@/components/overlays/undo-toast";
 import { LaunchNotice } from "@/components/shell/launch-notice";
-import { ToastHost } from "@/components/ui/toast";
+import { useServices } from "@/hooks/app/use-services";
 import { explain } from "@/libs/errors";
 
 /** A link to any screen has the Events list behind it. */
@@ -22,13 +23,15 @@ export default function UnlockedLayout(): ReactNode {
           route.name.startsWith("(modal)") ? MODAL : PAGE
         }
       />
-      <ToastHost />
+      <UndoToast />
     </>
   );
 }
 
 /** Here and not in the root layout, so that the lock keeps watch while a screen has failed. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { logError } = useServices();
+  useEffect(() => logError(error), [error, logError]);
   return (
     <LaunchNotice
       {...explain(error)}

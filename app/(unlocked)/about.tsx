@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { Screen, ScreenBody, ScreenHeader } from "@/components/screen/screen";
 import { About } from "@/components/settings/about";
-import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
 
 export default function AboutRoute(): ReactNode {
   return (

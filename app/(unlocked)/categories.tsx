@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CategoryList } from "@/components/categories/category-list";
+import { Screen, ScreenBody, ScreenHeader } from "@/components/screen/screen";
 import { IconButton } from "@/components/ui/button";
-import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
 import { routes } from "@/libs/routes";
 
 export default function CategoriesRoute(): ReactNode {

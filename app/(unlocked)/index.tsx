@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EventList } from "@/components/events/event-list";
 import { EventsHeader } from "@/components/events/events-header";
+import { Screen } from "@/components/screen/screen";
 import { FloatingButton } from "@/components/ui/button";
-import { Screen } from "@/components/ui/screen";
 import { routes } from "@/libs/routes";
 
 export default function EventsRoute(): ReactNode {
   return (
-    <Screen>
+    <Screen hasFloatingButton>
       <EventsHeader />
       <FloatingButton
         label="Add event"

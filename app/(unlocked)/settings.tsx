@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { BackupGroup, BackupStatus } from "@/components/backup/backup-group";
+import { useBackupTask } from "@/components/backup/use-backup-task";
+import { Screen, ScreenBody, ScreenHeader } from "@/components/screen/screen";
 import {
   AppGroup,
   GeneralGroup,
   PinGroup,
 } from "@/components/settings/settings-groups";
-import { Screen, ScreenBody, ScreenHeader } from "@/components/ui/screen";
-import { useLongTask } from "@/hooks/app/use-task";
 
 export default function SettingsRoute(): ReactNode {
-  const backupTask = useLongTask();
+  const backupTask = useBackupTask();
   return (
     <Screen>
       <ScreenHeader title="Settings" />
@@ -17,7 +17,7 @@ export default function SettingsRoute(): ReactNode {
         <GeneralGroup />
         <PinGroup />
         <BackupGroup task={backupTask} />
-        <AppGroup />
+        <AppGroup onAsk={backupTask.clearFailure} />
       </ScreenBody>
       <BackupStatus task={backupTask} />
     </Screen>

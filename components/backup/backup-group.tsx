@@ -10,12 +10,9 @@ import { JobProgress } from "@/components/ui/progress-bar";
 import { SPACE } from "@/components/ui/tokens";
 import type { LongTask } from "@/hooks/app/use-task";
 import { useExports } from "@/hooks/backup/use-exports";
-import {
-  useDropImportOnLeave,
-  useStageImport,
-} from "@/hooks/backup/use-stage-import";
+import { useStageImport } from "@/hooks/backup/use-stage-import";
 import { routes } from "@/libs/routes";
-import { stagedImportAtom } from "@/state/atoms";
+import { stagedImportAtom } from "@/state/staged-import";
 
 /** The three rows share one task, so only one of them runs at a time. */
 export function BackupGroup({ task }: { task: LongTask }): ReactNode {
@@ -56,7 +53,6 @@ export function BackupGroup({ task }: { task: LongTask }): ReactNode {
 export function BackupStatus({ task }: { task: LongTask }): ReactNode {
   const staged = useAtomValue(stagedImportAtom);
   const marginBottom = useSafeAreaInsets().bottom;
-  useDropImportOnLeave("refused");
 
   const failure =
     task.failure ?? (staged?.status === "refused" ? staged.failure : null);

@@ -10,6 +10,9 @@ import type { BackupFile } from "@/libs/backup/format";
 import { dayOf } from "@/libs/days";
 import { counted, dotted, formatCount, nounFor } from "@/libs/text/words";
 
+/** On the narrowest phone. */
+const COUNT_ROOM = 74;
+
 export function FileSummary({
   file: { name, kind, backup },
 }: {
@@ -31,9 +34,7 @@ export function FileSummary({
       <HStack gap="md">
         <IconTile name={kind === "db" ? "database" : "file-text"} />
         <VStack fill gap="hair">
-          <Text type="strong" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text type="strong">{name}</Text>
           <Text type="caption" tone="muted">
             {dotted(
               backup.scope === "event" ? "Shared event" : "Full backup",
@@ -53,8 +54,10 @@ export function FileSummary({
             gap="hair"
             style={[layout.centred, styles.count]}
           >
-            <Figure type="cardFigure">{formatCount(count)}</Figure>
-            <Figure type="caption" tone="muted">
+            <Figure type="cardFigure" room={COUNT_ROOM}>
+              {formatCount(count)}
+            </Figure>
+            <Figure type="caption" tone="muted" room={COUNT_ROOM}>
               {nounFor(count, noun)}
             </Figure>
           </VStack>

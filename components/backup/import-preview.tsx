@@ -1,24 +1,24 @@
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { showToast } from "@/components/overlays/toast";
+import { ModalScreen } from "@/components/screen/modal-screen";
 import { Button, TextButton } from "@/components/ui/button";
 import { VStack } from "@/components/ui/layout";
-import { ModalScreen } from "@/components/ui/modal-screen";
 import { JobProgress } from "@/components/ui/progress-bar";
-import { showToast } from "@/components/ui/toast";
-import { useGoBack } from "@/hooks/app/use-go-back";
+import { useServices } from "@/hooks/app/use-services";
 import { useLongTask } from "@/hooks/app/use-task";
 import {
   useChooseForImport,
   useImportPlans,
 } from "@/hooks/backup/use-import-plans";
-import { useCommit } from "@/hooks/data/use-commit";
 import { useMoney } from "@/hooks/data/use-overview";
+import { useLeaveForm } from "@/hooks/forms/use-leave-form";
 import { describeResult } from "@/libs/backup/describe";
 import { symbolsClash } from "@/libs/backup/plan";
 import { toggled } from "@/libs/collections";
 import type { OnProgress } from "@/libs/progress";
 import type { Records } from "@/libs/records";
-import { stagedImportAtom, type ReadyImport } from "@/state/atoms";
+import { stagedImportAtom, type ReadyImport } from "@/state/staged-import";
 import { FileSummary } from "./file-summary";
 import { MergeDetails } from "./merge-details";
 import { ModeOption } from "./mode-option";
@@ -36,11 +36,10 @@ export function ImportPreview({
   const { plans, plan } = useImportPlans(staged, device);
   const choose = useChooseForImport();
   const setStaged = useSetAtom(stagedImportAtom);
-  const commit = useCommit();
-  const goBack = useGoBack();
+  const { commit } = useServices();
   const task = useLongTask();
-
-  const busy = task.progress !== null;
+  const { busy } = task;
+  const { leave } = useLeaveForm({ busy });
   const clash =
     plan.mode === "merge" && symbolsClash(device, symbol, file.backup);
   const blocked = plan.refusal !== null || (clash && choices.symbol === null);
@@ -48,14 +47,15 @@ export function ImportPreview({
   async function confirm(onProgress: OnProgress): Promise<void> {
     await commit(plan.changes, onProgress);
     setStaged(null);
-    goBack();
+    leave();
     showToast(describeResult(plan));
   }
 
   return (
     <ModalScreen
       title="Import"
-      left={<TextButton label="Cancel" disabled={busy} onPress={goBack} />}
+      left={<TextButton label="Cancel" onPress={leave} />}
+      busy={busy}
       failure={plan.refusal ?? task.failure}
       footer={
         <>

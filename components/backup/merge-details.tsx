@@ -26,9 +26,7 @@ function TotalRow({ name, beforeMinor, afterMinor }: TotalChange): ReactNode {
       wrap
       style={[useListStyles().divided, styles.row]}
     >
-      <Text numberOfLines={1} style={layout.shrink}>
-        {name}
-      </Text>
+      <Text style={layout.shrink}>{name}</Text>
       <Figure type="chip" tone="muted">
         {before} → <Text type="strong">{money.format(afterMinor)}</Text>
       </Figure>
@@ -46,9 +44,7 @@ function DisputedRow({
     <HStack style={[useListStyles().divided, styles.row]}>
       <VStack fill gap="hair">
         <HStack wrap>
-          <Text numberOfLines={1} style={layout.shrink}>
-            {expense.name}
-          </Text>
+          <Text style={layout.shrink}>{expense.name}</Text>
           <Figure type="strong">
             {useMoney().format(expense.amountMinor)}
           </Figure>
@@ -59,7 +55,7 @@ function DisputedRow({
       </VStack>
       <Chip
         role="checkbox"
-        icon={kept ? "check-square" : "square"}
+        icon={kept ? "square-check" : "square"}
         label="Keep"
         aria-label={`Keep ${expense.name}`}
         chosen={kept}

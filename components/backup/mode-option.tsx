@@ -35,7 +35,7 @@ export function ModeOption({
       style={[useListStyles().row, useStyles().option, chosen && chip.chosen]}
     >
       <Icon
-        name={chosen ? "check-circle" : "circle"}
+        name={chosen ? "circle-check" : "circle"}
         tone={chosen ? "accent" : "muted"}
       />
       <VStack fill gap="hair">

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { Field } from "@/components/fields/field";
 import { Chip } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
 import { HStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 

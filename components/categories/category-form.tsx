@@ -1,31 +1,30 @@
 import { useState, type ReactNode } from "react";
-import { DeleteButton } from "@/components/ui/delete-button";
-import { TextField } from "@/components/ui/field";
-import { FormScreen } from "@/components/ui/form-screen";
+import { DeleteRow } from "@/components/fields/delete-row";
+import { TextField } from "@/components/fields/field";
+import { FormScreen } from "@/components/screen/form-screen";
 import { useServices } from "@/hooks/app/use-services";
-import { useCommit } from "@/hooks/data/use-commit";
+import { useCategoryNamed } from "@/hooks/data/use-category-named";
 import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
-import { categoryNamed } from "@/libs/categories";
-import { categoryFormSchema, type CategoryFields } from "@/libs/forms/settings";
+import { categoryFormSchema, type CategoryFields } from "@/libs/forms/category";
 import type { Category } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { counted } from "@/libs/text/words";
 import { ColourField } from "./colour-field";
 
 export function CategoryForm({ category }: { category?: Category }): ReactNode {
-  const { clock, newId } = useServices();
+  const { commit } = useServices();
+  const named = useCategoryNamed();
   const categories = useCategories();
-  const commit = useCommit();
-  const [start] = useState(
-    () => category ?? categoryNamed("", categories, newId, clock.now()),
-  );
+  const [start] = useState(() => category ?? named(""));
   const uses = useCategoryUse()[start.id] ?? 0;
   const form = useForm({
     title: category ? "Edit category" : "New category",
     href: routes.categoryForm(category?.id),
-    schema: categoryFormSchema(categories.filter(({ id }) => id !== start.id)),
-    initial: () => ({ name: start.name, colour: start.colour }),
+    needs: { categories: category?.id },
+    subject: ({ name }) => name,
+    schema: categoryFormSchema(start, categories),
+    initial: { name: start.name, colour: start.colour },
   });
 
   const save = (fields: CategoryFields): Promise<void> =>
@@ -34,21 +33,8 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
   const remove = (): void =>
     form.leaveAfter(() => commit({ remove: { categories: [start.id] } }));
 
-  const footer = category && (
-    <DeleteButton
-      label="Delete category"
-      name={category.name}
-      consequence={
-        uses > 0
-          ? `${counted(uses, "expense")} will become uncategorised.`
-          : "No expenses use it."
-      }
-      onDelete={remove}
-    />
-  );
-
   return (
-    <FormScreen form={form} onSave={save} footer={footer}>
+    <FormScreen form={form} onSave={save}>
       <TextField
         label="Name"
         autoFocus={!category}
@@ -59,6 +45,18 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
         value={form.values.colour}
         onChange={(colour) => form.set({ colour })}
       />
+      {category && (
+        <DeleteRow
+          label="Delete category"
+          name={category.name}
+          consequence={
+            uses > 0
+              ? `${counted(uses, "expense")} will become uncategorised.`
+              : "No expenses use it."
+          }
+          onDelete={remove}
+        />
+      )}
     </FormScreen>
   );
 }

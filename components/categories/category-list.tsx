@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Notice } from "@/components/screen/notice";
 import { Swatch } from "@/components/ui/icon";
 import { Group, ListRow } from "@/components/ui/list";
-import { Notice } from "@/components/ui/notice";
 import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
 import { counted, spoken } from "@/libs/text/words";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Field } from "@/components/ui/field";
+import { Field } from "@/components/fields/field";
 import { Icon } from "@/components/ui/icon";
 import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";

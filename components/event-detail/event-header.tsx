@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { ScreenHeader } from "@/components/screen/screen";
 import { IconButton } from "@/components/ui/button";
-import { ScreenHeader } from "@/components/ui/screen";
-import { useSmallPhone } from "@/components/ui/use-small-phone";
+import { useViewport } from "@/components/ui/viewport";
 import { useServices } from "@/hooks/app/use-services";
 import { useToday } from "@/hooks/app/use-today";
 import { distanceTo } from "@/libs/days";
@@ -14,31 +14,33 @@ import { ShareSheet } from "./share-sheet";
 
 export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {
   const { dayNames } = useServices();
-  const { narrow } = useSmallPhone();
+  const { narrow } = useViewport();
   const today = useToday();
   const [sharing, setSharing] = useState(false);
 
   return (
-    <ScreenHeader
-      title={event.name}
-      subtitle={dotted(
-        typeAndDate(event, dayNames),
-        !narrow && event.date && distanceTo(event.date, today),
-      )}
-    >
-      <IconButton
-        icon="share"
-        label="Share event"
-        onPress={() => setSharing(true)}
-      />
-      <IconButton
-        icon="edit-2"
-        label="Edit event"
-        onPress={() => router.navigate(routes.eventForm(event.id))}
-      />
+    <>
+      <ScreenHeader
+        title={event.name}
+        subtitle={dotted(
+          typeAndDate(event, dayNames),
+          !narrow && event.date && distanceTo(event.date, today),
+        )}
+      >
+        <IconButton
+          icon="share"
+          label="Share event"
+          onPress={() => setSharing(true)}
+        />
+        <IconButton
+          icon="pencil"
+          label="Edit event"
+          onPress={() => router.navigate(routes.eventForm(event.id))}
+        />
+      </ScreenHeader>
       {sharing && (
         <ShareSheet event={event} onClose={() => setSharing(false)} />
       )}
-    </ScreenHeader>
+    </>
   );
 }

@@ -5,20 +5,23 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { Figure } from "@/components/ui/figure";
+import { FittedText } from "@/components/ui/fitted-text";
 import { HStack, layout, VStack } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE, type Tone } from "@/components/ui/tokens";
+import { useViewport } from "@/components/ui/viewport";
 import { useMoney } from "@/hooks/data/use-overview";
 import {
   balanceOf,
   headline,
+  HEADLINE_LABELS,
   headlineInFull,
   usedLabel,
 } from "@/libs/money/balance";
 import { useOpenEvent } from "./event-context";
-import { COMPACT_HEIGHT } from "./use-collapse";
+import { COMPACT_HEIGHT, useRising } from "./use-collapse";
 
 function Stat({
   label,
@@ -30,10 +33,10 @@ function Stat({
   tone: Tone;
 }): ReactNode {
   return (
-    <VStack accessible fill gap="hair">
-      <Figure type="caption" tone={tone}>
+    <VStack accessible gap="hair" style={useStyles().stat}>
+      <Text type="caption" tone={tone}>
         {label}
-      </Figure>
+      </Text>
       <Figure type="header" tone={tone}>
         {amount}
       </Figure>
@@ -44,7 +47,7 @@ function Stat({
 /** The event's summary. Once `compact`, one line takes the place of the rest. */
 export function HeroCard({ compact }: { compact: boolean }): ReactNode {
   const { event, collapse } = useOpenEvent();
-  const { shrunk, range, onHeroLayout } = collapse;
+  const room = useViewport().width - (SPACE.gutter + SPACE.lg) * 2;
   const money = useMoney();
   const styles = useStyles();
 
@@ -55,10 +58,7 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
   const ink = over ? "text" : "onHero";
   const emphasis = over ? "danger" : "onHero";
 
-  const height = useAnimatedStyle(
-    () => ({ height: COMPACT_HEIGHT + range - shrunk.get() }),
-    [range],
-  );
+  const rising = useRising(collapse);
   const fading = useAnimatedStyle(
     () => ({ opacity: withTiming(compact ? 0 : 1, { duration: 120 }) }),
     [compact],
@@ -66,89 +66,97 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
 
   const badge = used && (
     <View style={[styles.badge, over && styles.overBadge]}>
-      <Figure type="badge" tone={ink}>
+      <FittedText type="badge" tone={ink} room={BADGE_ROOM}>
         {used}
-      </Figure>
+      </FittedText>
     </View>
   );
 
   return (
-    <Animated.View
-      role="region"
-      aria-label="Summary"
-      style={[styles.card, over && styles.overCard, height]}
-    >
-      <Animated.View
-        aria-hidden={compact}
-        onLayout={onHeroLayout}
-        style={[styles.full, fading]}
-      >
-        <View accessible>
-          <HStack spread wrap>
-            <Text type="caption" tone={ink}>
-              {used ? "Remaining" : "Total spent"}
-            </Text>
-            {badge}
-          </HStack>
-          <Figure type="heroFigure" tone={emphasis}>
-            {used ? headline(balance, money) : spent}
-          </Figure>
-        </View>
-        {used ? (
-          <>
-            <ProgressBar
-              label="Budget used"
-              fraction={balance.fill}
-              tone={emphasis}
-              track={over ? "dangerTint" : "heroTrack"}
-            />
-            <HStack gap="md">
-              <Stat label="Total spent" amount={spent} tone={ink} />
-              <Stat
-                label="Budget"
-                amount={money.format(event.budgetMinor)}
-                tone={ink}
-              />
+    // The card slides up inside a frame of its own shape, which keeps its top corners round.
+    <View role="region" aria-label="Summary" style={styles.frame}>
+      <Animated.View style={[styles.card, over && styles.overCard, rising]}>
+        <Animated.View
+          aria-hidden={compact}
+          onLayout={collapse.onHeroLayout}
+          style={[styles.full, fading]}
+        >
+          <View accessible>
+            <HStack spread wrap>
+              <Text type="caption" tone={ink}>
+                {HEADLINE_LABELS[balance.standing]}
+              </Text>
+              {badge}
             </HStack>
-          </>
-        ) : (
-          <Text type="chip" tone={ink}>
-            {headline(balance, money)}
-          </Text>
-        )}
+            <Figure type="heroFigure" tone={emphasis} room={room} lines={1}>
+              {used ? headline(balance, money) : spent}
+            </Figure>
+          </View>
+          {used ? (
+            <>
+              <ProgressBar
+                label="Budget used"
+                fraction={balance.fill}
+                tone={emphasis}
+                track={over ? "dangerTint" : "heroTrack"}
+              />
+              <HStack wrap gap="md" style={styles.stats}>
+                <Stat label="Total spent" amount={spent} tone={ink} />
+                <Stat
+                  label="Budget"
+                  amount={money.format(event.budgetMinor)}
+                  tone={ink}
+                />
+              </HStack>
+            </>
+          ) : (
+            <Text type="chip" tone={ink}>
+              {headline(balance, money)}
+            </Text>
+          )}
+        </Animated.View>
       </Animated.View>
       {compact && (
         <HStack accessible style={styles.line}>
-          <Figure type="header" tone={emphasis} style={layout.fill}>
+          <Figure
+            type="header"
+            tone={emphasis}
+            room={room - BADGE_ROOM * 2}
+            lines={1}
+            style={layout.fill}
+          >
             {used ? headlineInFull(balance, money) : `${spent} spent`}
           </Figure>
           {badge}
         </HStack>
       )}
-    </Animated.View>
+    </View>
   );
 }
 
+/** For each of its two words. */
+const BADGE_ROOM = 40;
+
 const useStyles = themed(({ hero, heroBadge, dangerTint, danger }) => ({
-  card: {
+  frame: {
     borderRadius: RADIUS.hero,
-    backgroundColor: hero,
     overflow: "hidden",
+    pointerEvents: "none",
   },
+  card: { borderRadius: RADIUS.hero, backgroundColor: hero },
   // Red on blue cannot be read.
   overCard: { backgroundColor: dangerTint },
-  full: {
+  full: { gap: SPACE.md, paddingVertical: 18, paddingHorizontal: SPACE.lg },
+  stats: { rowGap: SPACE.sm },
+  stat: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  line: {
     position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    gap: SPACE.md,
-    paddingVertical: 18,
-    paddingHorizontal: SPACE.lg,
+    width: "100%",
+    height: COMPACT_HEIGHT,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.md,
   },
-  line: { flex: 1, paddingLeft: SPACE.lg, paddingRight: SPACE.md },
   badge: {
-    maxWidth: "36%",
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,

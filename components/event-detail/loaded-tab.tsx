@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
-import { QueryFallback } from "@/components/ui/notice";
+import { QueryFallback } from "@/components/screen/notice";
+import { useScreenChange } from "@/components/ui/tap-shield";
 import { useSpending, type Spending } from "@/hooks/data/use-spending";
 import { useOpenEvent } from "./event-context";
 
@@ -12,6 +13,7 @@ export function LoadedTab({
 }): ReactNode {
   const { event, collapse } = useOpenEvent();
   const { spending, query } = useSpending(event.id);
+  useScreenChange();
   if (spending) return <Tab {...spending} />;
   return (
     <View style={{ paddingTop: collapse.inset }}>

@@ -1,15 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useAnimatedReaction } from "react-native-reanimated";
+import Animated, { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { themed } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
 import { useOpenEvent } from "./event-context";
 import { HeroCard } from "./hero-card";
 import { TabBar } from "./tab-bar";
+import { useRising } from "./use-collapse";
 
 export function PinnedSummary(): ReactNode {
-  const { shrunk, range, onTabsLayout } = useOpenEvent().collapse;
+  const { collapse } = useOpenEvent();
+  const { shrunk, range, onTabsLayout } = collapse;
+  const rising = useRising(collapse);
   const styles = useStyles();
   const [compact, setCompact] = useState(false);
 
@@ -24,12 +27,13 @@ export function PinnedSummary(): ReactNode {
   return (
     <View style={styles.pinned}>
       {/* A drag on the open card scrolls the list under it. The compact one has rows under it, which must not take taps. */}
-      <View style={!compact && styles.untouchable}>
-        <HeroCard compact={compact} />
+      <View style={[styles.backing, !compact && styles.untouchable]}>
+        <Animated.View style={[styles.page, rising]} />
       </View>
-      <View onLayout={onTabsLayout} style={styles.tabs}>
+      <HeroCard compact={compact} />
+      <Animated.View onLayout={onTabsLayout} style={[styles.tabs, rising]}>
         <TabBar />
-      </View>
+      </Animated.View>
     </View>
   );
 }
@@ -41,9 +45,15 @@ const useStyles = themed(({ page }) => ({
     top: 0,
     left: SPACE.gutter,
     right: SPACE.gutter,
-    backgroundColor: page,
     pointerEvents: "box-none",
   },
+  backing: {
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
+  page: { flex: 1, backgroundColor: page },
   untouchable: { pointerEvents: "none" },
   tabs: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 }));

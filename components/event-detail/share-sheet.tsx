@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { Sheet } from "@/components/overlays/overlay";
 import { FailureNote } from "@/components/ui/failure-note";
 import { layout, VStack } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list";
-import { Sheet } from "@/components/ui/overlay";
 import { JobProgress } from "@/components/ui/progress-bar";
 import { useLongTask } from "@/hooks/app/use-task";
 import { useExports } from "@/hooks/backup/use-exports";
@@ -17,7 +17,7 @@ const WAYS = [
   },
   {
     format: "csv",
-    icon: "grid",
+    icon: "table",
     label: "Spreadsheet (CSV)",
     hint: "One row per expense",
   },
@@ -45,7 +45,7 @@ export function ShareSheet({
         <ListRow
           key={format}
           {...row}
-          // Closes afterwards: iOS cannot open its share sheet over a modal that is closing.
+
           onPress={() =>
             task.run((onProgress) =>
               share[format](event, onProgress).then(onClose),

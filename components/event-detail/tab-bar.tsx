@@ -1,7 +1,7 @@
 import { useTabTrigger } from "expo-router/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Figure } from "@/components/ui/figure";
+import { FittedText } from "@/components/ui/fitted-text";
 import { layout } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { themed } from "@/components/ui/theme";
@@ -20,9 +20,13 @@ function Tab({ name }: { name: "Expenses" | "Report" }): ReactNode {
       style={styles.tab}
     >
       <View style={[layout.centred, styles.face, selected && styles.selected]}>
-        <Figure type="chip" tone={selected ? "text" : "muted"}>
+        <FittedText
+          type="chip"
+          tone={selected ? "text" : "muted"}
+          room={NAME_ROOM}
+        >
           {name}
-        </Figure>
+        </FittedText>
       </View>
     </Tappable>
   );
@@ -38,6 +42,8 @@ export function TabBar(): ReactNode {
 }
 
 const INSET = 3;
+/** On the narrowest phone. */
+const NAME_ROOM = 128;
 
 const useStyles = themed(({ track, raised }) => ({
   bar: {

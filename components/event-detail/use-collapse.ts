@@ -1,8 +1,9 @@
 import { useLayoutEffect } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import {
   clamp,
   useAnimatedScrollHandler,
+  useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   type DerivedValue,
@@ -46,6 +47,15 @@ export function useCollapse(): Collapse {
     onHeroLayout,
     onTabsLayout,
   };
+}
+
+/** The style of whatever rises as the card shrinks. A transform, so that scrolling lays nothing out. */
+export function useRising({
+  shrunk,
+}: Collapse): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
+  return useAnimatedStyle<ViewStyle>(() => ({
+    transform: [{ translateY: -shrunk.get() }],
+  }));
 }
 
 /** The scroll handler for a tab's list, which starts at its top with the card open. */

@@ -5,7 +5,7 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { HStack, VStack } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Tappable } from "@/components/ui/tappable";
-import { Text } from "@/components/ui/text";
+import { Strong, Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
@@ -28,7 +28,7 @@ const TONES = { within: "text", over: "danger", "no-budget": "muted" } as const;
 function Stat({ label, amount }: { label: string; amount: string }): ReactNode {
   return (
     <Figure type="caption" tone="muted">
-      {label} <Text type="label">{amount}</Text>
+      {label} <Strong tone="text">{amount}</Strong>
     </Figure>
   );
 }
@@ -57,19 +57,18 @@ export const EventCard = memo(function EventCard({
         `Spent ${spent}`,
         budget && `Budget ${budget}`,
       )}
-
       onPress={() => router.navigate(routes.event(event.id))}
       style={styles.card}
     >
       <HStack gap="md">
         <IconTile name={EVENT_ICONS[event.type]} />
         <VStack fill gap="hair">
-          <Text type="header" numberOfLines={1}>
-            {event.name}
-          </Text>
-          <Text type="caption" tone="muted">
-            {about}
-          </Text>
+          <Text type="header">{event.name}</Text>
+          {about !== "" && (
+            <Text type="caption" tone="muted">
+              {about}
+            </Text>
+          )}
         </VStack>
         <Icon name="chevron-right" tone="muted" />
       </HStack>
@@ -78,7 +77,6 @@ export const EventCard = memo(function EventCard({
           <Figure
             type={used ? "cardFigure" : "header"}
             tone={TONES[balance.standing]}
-            style={styles.headline}
           >
             {headline(balance, money)}
             {balance.standing === "within" && (
@@ -107,7 +105,6 @@ export const EventCard = memo(function EventCard({
 });
 
 const useStyles = themed(({ card }) => ({
-  headline: { flexGrow: 1, flexBasis: "65%" },
   card: {
     gap: SPACE.md,
     marginBottom: SPACE.md,

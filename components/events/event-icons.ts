@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/ui/icon";
+import type { IconName } from "@/components/ui/icon-set";
 import type { EventType } from "@/libs/records";
 
 export const EVENT_ICONS: Record<EventType, IconName> = {

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
-import { Notice } from "@/components/ui/notice";
-import { ScreenBody, useListPadding } from "@/components/ui/screen";
+import { Notice } from "@/components/screen/notice";
+import { ScreenBody, useListPadding } from "@/components/screen/screen";
 import { useEvents } from "@/hooks/data/use-overview";
 import type { EventSummary } from "@/libs/repository";
 import { routes } from "@/libs/routes";

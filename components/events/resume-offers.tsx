@@ -1,60 +1,60 @@
 import { router } from "expo-router";
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
-import { IconButton, TextButton } from "@/components/ui/button";
-import { HStack, VStack } from "@/components/ui/layout";
-import { Text } from "@/components/ui/text";
-import { themed } from "@/components/ui/theme";
-import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { routes } from "@/libs/routes";
-import { draftsAtom, stagedImportAtom } from "@/state/atoms";
+import { quoted } from "@/libs/text/words";
+import { draftsAtom, dropDraft, keepDraft } from "@/state/drafts";
+import { stagedImportAtom } from "@/state/staged-import";
+import { offerUndo } from "@/state/undo";
+import { Banner } from "./banner";
 
-type Props = { title: string; hint: string; href: string; onDiscard(): void };
+type Props = {
+  title: string;
+  hint: string;
+  href: string;
+  onDiscard(): void;
+  onRestore(): void;
+};
 
-function Offer({ title, hint, href, onDiscard }: Props): ReactNode {
-  const styles = useStyles();
+function Offer({ title, hint, href, onDiscard, onRestore }: Props): ReactNode {
+  const store = useStore();
+
+  function discard(): void {
+    onDiscard();
+    offerUndo(store, { message: `Discarded ${quoted(hint)}`, undo: onRestore });
+  }
+
   return (
-    <HStack wrap spread gap="xs" style={styles.offer}>
-      <VStack gap="hair" style={styles.words}>
-        <Text type="strong">{title}</Text>
-        <Text type="caption" tone="muted" numberOfLines={2}>
-          {hint}
-        </Text>
-      </VStack>
-      <TextButton
-        bold
-        label="Resume"
-        accessibilityHint={title}
-        onPress={() => router.navigate(href)}
-      />
-      <IconButton
-        bare
-        icon="x"
-        label="Discard"
-        accessibilityHint={title}
-        onPress={onDiscard}
-      />
-    </HStack>
+    <Banner
+      title={title}
+      hint={hint}
+      action={{ label: "Resume", onPress: () => router.navigate(href) }}
+      dismiss={{ label: "Discard", onPress: discard }}
+    />
   );
 }
 
-/** The forms and the import that the lock interrupted. */
+/** The forms and the import that were interrupted. */
 export function ResumeOffers(): ReactNode {
-  const [drafts, setDrafts] = useAtom(draftsAtom);
+  const store = useStore();
+  const drafts = useAtomValue(draftsAtom);
   const [staged, setStaged] = useAtom(stagedImportAtom);
-  const importOffer = { title: "Import", onDiscard: () => setStaged(null) };
+  const importOffer = {
+    title: "Import",
+    onDiscard: () => setStaged(null),
+    onRestore: () => setStaged(staged),
+  };
 
   return (
     <>
-      {drafts.map(({ href, title }) => (
+      {drafts.map((draft) => (
         <Offer
-          key={href}
-          title={title}
-          hint="Not saved yet"
-          href={href}
-          onDiscard={() =>
-            setDrafts(drafts.filter((draft) => draft.href !== href))
-          }
+          key={draft.id}
+          title={draft.title}
+          hint={draft.subject.trim() || "Not saved yet"}
+          href={routes.resuming(draft.href, draft.id)}
+          onDiscard={() => dropDraft(store, draft.id)}
+          onRestore={() => keepDraft(store, draft)}
         />
       ))}
       {staged?.status === "ready" && (
@@ -70,14 +70,3 @@ export function ResumeOffers(): ReactNode {
     </>
   );
 }
-
-const useStyles = themed(({ accentTint }) => ({
-  words: { flexGrow: 1, flexBasis: "50%" },
-  offer: {
-    marginBottom: SPACE.md,
-    padding: SPACE.sm,
-    paddingLeft: SPACE.gutter,
-    borderRadius: RADIUS.card,
-    backgroundColor: accentTint,
-  },
-}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { Field } from "@/components/fields/field";
 import { useChipStyles } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { HStack, layout } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { Field, useFieldStyles, useInputBox } from "@/components/ui/field";
+import { Field, useFieldStyles, useInputBox } from "@/components/fields/field";
 import { Figure } from "@/components/ui/figure";
 import { HStack, layout } from "@/components/ui/layout";
-import { Text } from "@/components/ui/text";
+import { Strong, Text } from "@/components/ui/text";
 import { SPACE, TYPE } from "@/components/ui/tokens";
 import { useMoney } from "@/hooks/data/use-overview";
-import type { FieldBinding } from "@/hooks/forms/use-form";
+import type { FieldBinding } from "@/hooks/forms/use-fields";
 import { balanceOf } from "@/libs/money/balance";
 
 /** This many characters fit on the narrowest phone at full size. */
@@ -98,9 +98,9 @@ export function AmountField({
           style={styles.outcome}
         >
           {OUTCOMES[standing]}{" "}
-          <Text type="chip" tone={over ? "danger" : "text"}>
+          <Strong tone={over ? "danger" : "text"}>
             {money.format(Math.abs(remainingMinor))}
-          </Text>
+          </Strong>
         </Figure>
       </View>
     </Field>

@@ -1,34 +1,32 @@
 import { useState, type ReactNode } from "react";
+import { Field, Input } from "@/components/fields/field";
 import { TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { Field, Input } from "@/components/ui/field";
 import { HStack } from "@/components/ui/layout";
 import { useServices } from "@/hooks/app/use-services";
 import { useTask } from "@/hooks/app/use-task";
-import { useCommit } from "@/hooks/data/use-commit";
+import { useCategoryNamed } from "@/hooks/data/use-category-named";
 import { useCategories } from "@/hooks/data/use-overview";
 import type { Form } from "@/hooks/forms/use-form";
-import { categoryNamed } from "@/libs/categories";
+import { categoryNameSchema } from "@/libs/forms/category";
 import type { ExpenseFields, ExpenseInput } from "@/libs/forms/expense";
-import { categorySchema } from "@/libs/records";
 
 type Props = { form: Form<ExpenseInput, ExpenseFields> };
 
 function NewCategoryInput({ form }: Props): ReactNode {
-  const { newId, clock } = useServices();
-  const categories = useCategories();
-  const commit = useCommit();
+  const { commit } = useServices();
+  const named = useCategoryNamed();
   const task = useTask();
   const [tried, setTried] = useState(false);
 
-  const name = categorySchema.shape.name.safeParse(form.values.newCategory);
+  const name = categoryNameSchema.safeParse(form.values.newCategory);
   const error =
     (tried ? name.error?.issues[0]?.message : form.errorOf("newCategory")) ??
     task.failure?.title;
 
   async function add(): Promise<void> {
     if (!name.success) return setTried(true);
-    const category = categoryNamed(name.data, categories, newId, clock.now());
+    const category = named(name.data);
     await commit({ put: { categories: [category] } });
     form.set({ categoryId: category.id, newCategory: null });
   }
@@ -49,11 +47,12 @@ function NewCategoryInput({ form }: Props): ReactNode {
   );
 }
 
-/** Tapping the chosen category leaves the expense uncategorised again. */
 export function CategoryField({ form }: Props): ReactNode {
   const { categoryId, newCategory } = form.values;
   // A name that is typed under "New category" is the one that Save will use.
-  const chosenId = newCategory?.trim() ? null : categoryId;
+  const chosenId = newCategory?.trim() ? undefined : categoryId;
+  const choose = (id: string | null): void =>
+    form.set({ categoryId: id, newCategory: null });
 
   return (
     <Field label="Category">
@@ -65,14 +64,15 @@ export function CategoryField({ form }: Props): ReactNode {
             label={name}
             colour={colour}
             chosen={id === chosenId}
-            onPress={() =>
-              form.set({
-                categoryId: id === chosenId ? null : id,
-                newCategory: null,
-              })
-            }
+            onPress={() => choose(id)}
           />
         ))}
+        <Chip
+          role="radio"
+          label="None"
+          chosen={chosenId === null}
+          onPress={() => choose(null)}
+        />
         {newCategory === null && (
           <Chip
             icon="plus"

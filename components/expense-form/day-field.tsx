@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { Field } from "@/components/fields/field";
+import { useCalendar } from "@/components/fields/use-calendar";
 import { Chip } from "@/components/ui/chip";
-import { Calendar } from "@/components/ui/day-input";
-import { Field } from "@/components/ui/field";
 import { HStack } from "@/components/ui/layout";
 import { useServices } from "@/hooks/app/use-services";
 import { shiftDay, type Day } from "@/libs/days";
@@ -16,12 +16,12 @@ type Props = {
 
 export function DayField({ value, today, error, onChange }: Props): ReactNode {
   const { dayNames } = useServices();
-  const [picking, setPicking] = useState(false);
+  const calendar = useCalendar([{ label: "Date", day: value, onChange }]);
   const recent = [today, shiftDay(today, -1)];
   const picked = recent.includes(value) ? null : dayNames.plain(value);
 
   function choose(day: Day): void {
-    setPicking(false);
+    calendar.close();
     onChange(day);
   }
 
@@ -41,19 +41,12 @@ export function DayField({ value, today, error, onChange }: Props): ReactNode {
           icon="calendar"
           label={picked ?? "Pick a date"}
           aria-label={spoken("Pick a date", picked)}
-          aria-expanded={picking}
+          aria-expanded={calendar.openFor !== null}
           chosen={picked !== null}
-          onPress={() => setPicking(!picking)}
+          onPress={() => calendar.toggle("Date")}
         />
       </HStack>
-      {picking && (
-        <Calendar
-          label="Date"
-          day={value}
-          onPick={onChange}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {calendar.picker}
     </Field>
   );
 }

@@ -1,23 +1,25 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { useDeleteExpense } from "@/components/expenses/use-delete-expense";
+import { enterMovesOn, TextField } from "@/components/fields/field";
+import { FormScreen } from "@/components/screen/form-screen";
 import { Announcement } from "@/components/ui/announcement";
 import { Button, TextButton } from "@/components/ui/button";
-import { enterMovesOn, TextField } from "@/components/ui/field";
-import { FormScreen } from "@/components/ui/form-screen";
 import { VStack } from "@/components/ui/layout";
 import { useServices } from "@/hooks/app/use-services";
+import { useToday } from "@/hooks/app/use-today";
+import { useCategoryNamed } from "@/hooks/data/use-category-named";
 import { useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
 import { useForm } from "@/hooks/forms/use-form";
-import { dayOf } from "@/libs/days";
 import {
   expenseFormSchema,
   expenseInput,
   type ExpenseFields,
 } from "@/libs/forms/expense";
 import { sumOf } from "@/libs/money/totals";
-import type { BudgetEvent, Expense } from "@/libs/records";
+import type { BudgetEvent, Category, Expense } from "@/libs/records";
 import { routes } from "@/libs/routes";
+import { dotted, quoted } from "@/libs/text/words";
 import { AmountField } from "./amount-field";
 import { CategoryField } from "./category-field";
 import { DayField } from "./day-field";
@@ -27,48 +29,54 @@ import { useSaveExpense } from "./use-save-expense";
 type Props = { event: BudgetEvent; spending: Spending; expense?: Expense };
 
 export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
-  const { clock, newId } = useServices();
+  const { newId } = useServices();
   const money = useMoney();
+  const today = useToday();
   const saveExpense = useSaveExpense(event.id, spending);
   const deleteExpense = useDeleteExpense();
-  const [today] = useState(() => dayOf(clock.now()));
+  const named = useCategoryNamed();
+  // What a new expense starts from. With no date of its own, it follows the calendar.
+  const [blank, setBlank] = useState<Pick<Expense, "id"> & Partial<Expense>>(
+    () => ({ id: newId() }),
+  );
   const [added, setAdded] = useState<Expense | null>(null);
   const form = useForm({
     title: expense ? "Edit expense" : "New expense",
     href: routes.expenseForm(event.id, expense?.id),
+    needs: { events: event.id, expenses: expense?.id },
+    subject: ({ name }) => dotted(name.trim(), event.name),
     schema: expenseFormSchema(money),
-    initial: () => expenseInput(expense ?? { id: newId(), date: today }, money),
+    initial: expenseInput(expense ?? { date: today, ...blank }, money),
   });
 
-  const { id, name, date } = form.values;
+  const { id } = expense ?? blank;
+  const { name, date } = form.values;
   const othersMinor = useMemo(
     () => sumOf(spending.expenses.filter((other) => other.id !== id)),
     [spending.expenses, id],
   );
 
-  async function save(fields: ExpenseFields): Promise<void> {
-    // An untouched expense is not stamped, or it would beat a co-organiser's real edit.
-    if (form.dirty) await saveExpense(fields);
-  }
+  /** The category that was named but not yet added, if any, is saved along with its expense. */
+  const newCategoryIn = ({ newCategory }: ExpenseFields): Category | null =>
+    newCategory === null ? null : named(newCategory);
+
+  const save = (fields: ExpenseFields): Promise<Expense> =>
+    saveExpense(id, fields, newCategoryIn(fields));
 
   async function saveAndAddAnother(fields: ExpenseFields): Promise<void> {
-    const saved = await saveExpense(fields);
-    form.reset(
-      expenseInput(
-        { id: newId(), date: saved.date, categoryId: saved.categoryId },
-        money,
-      ),
-    );
+    const category = newCategoryIn(fields);
+    setAdded(null);
+    setBlank({
+      id: newId(),
+      categoryId: category?.id ?? fields.categoryId,
+      ...(fields.date !== today && { date: fields.date }),
+    });
     form.focus("name");
-    setAdded(saved);
+    setAdded(await saveExpense(id, fields, category));
   }
 
-  function repeat(past: Expense): void {
-    form.set({
-      name: past.name,
-      categoryId: past.categoryId,
-      newCategory: null,
-    });
+  function repeat({ name, categoryId }: Expense): void {
+    form.set({ name, ...(categoryId && { categoryId, newCategory: null }) });
     form.focus("amountMinor");
   }
 
@@ -86,14 +94,13 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
           type="chip"
           tone="muted"
           centred
-          numberOfLines={2}
-        >{`Added ${money.format(justAdded.amountMinor)} for “${justAdded.name}”`}</Announcement>
+        >{`Added ${money.format(justAdded.amountMinor)} for ${quoted(justAdded.name)}`}</Announcement>
       )}
       <Button
         look="tinted"
         label="Save and add another"
-        disabled={justAdded !== null}
-        onPress={() => form.submit(saveAndAddAnother)}
+        disabled={"categoryId" in blank && !form.dirty}
+        onPress={() => form.submitAndContinue(saveAndAddAnother)}
       />
     </>
   );
@@ -103,7 +110,9 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
       form={form}
       onSave={save}
       footer={footer}
-      right={justAdded && <TextButton bold label="Done" onPress={form.leave} />}
+      right={
+        justAdded && <TextButton bold label="Done" onPress={form.cancel} />
+      }
     >
       <VStack gap="xs">
         <TextField

@@ -14,9 +14,9 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
+import { useListPadding } from "@/components/screen/screen";
 import { Figure } from "@/components/ui/figure";
 import { HStack, layout } from "@/components/ui/layout";
-import { useListPadding } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
@@ -82,6 +82,7 @@ export function ExpenseList({
       return (
         <HStack
           spread
+          wrap
           accessible
           role="heading"
           style={[styles.heading, index > 0 && styles.laterHeading]}

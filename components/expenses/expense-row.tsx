@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { memo, useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { showToast } from "@/components/overlays/toast";
 import { Figure } from "@/components/ui/figure";
-import { VStack } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
+import { NameAndAmount } from "@/components/ui/name-and-amount";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
 import { RADIUS } from "@/components/ui/tokens";
 import type { CategoryLabel } from "@/libs/categories";
 import { explain } from "@/libs/errors";
@@ -73,17 +73,16 @@ export const ExpenseRow = memo(function ExpenseRow({
             style={[list.row, list.divided, first && styles.undivided]}
           >
             <CategoryTile category={category} />
-            <VStack fill gap="hair">
-              <Text type="strong" numberOfLines={1}>
-                {expense.name}
-              </Text>
-              <Text type="caption" tone="muted" numberOfLines={1}>
-                {dotted(category.name, day, expense.note)}
-              </Text>
-            </VStack>
-            <Figure type="strong" style={styles.amount}>
-              {amount}
-            </Figure>
+            <NameAndAmount
+              name={expense.name}
+              detail={
+                <Text type="caption" tone="muted" numberOfLines={2}>
+                  {dotted(category.name, day, expense.note)}
+                </Text>
+              }
+            >
+              <Figure type="strong">{amount}</Figure>
+            </NameAndAmount>
           </Tappable>
         )}
       </SwipeToDelete>
@@ -103,5 +102,4 @@ const styles = StyleSheet.create({
   },
   // Unseen and not absent: the list overlooks a reused row growing by one point.
   undivided: { borderTopColor: "transparent" },
-  amount: { maxWidth: "42%" },
 });

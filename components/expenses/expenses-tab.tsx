@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { FilterControl } from "@/components/filter/filter-control";
-import { Notice } from "@/components/ui/notice";
+import { Notice } from "@/components/screen/notice";
 import { useHeight } from "@/components/ui/use-height";
-import { useServices } from "@/hooks/app/use-services";
 import { useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
 import { sumOf } from "@/libs/money/totals";
@@ -20,16 +19,14 @@ export function ExpensesTab({
   changeView,
 }: Spending): ReactNode {
   const { event, collapse } = useOpenEvent();
-  const { sort } = useServices();
   const money = useMoney();
   const [toolbarHeight, onToolbarLayout] = useHeight(52);
 
-  const { sortField, sortDir, filter } = view;
-  const sorted = useMemo(
-    () => sort(expenses, { sortField, sortDir }),
-    [sort, expenses, sortField, sortDir],
+  const { filter } = view;
+  const shown = useMemo(
+    () => applyFilter(expenses, filter),
+    [expenses, filter],
   );
-  const shown = useMemo(() => applyFilter(sorted, filter), [sorted, filter]);
   const filterCount = countFilters(filter);
   const clearFilters = (): void => changeView({ filter: NO_FILTER });
   const hasAny = expenses.length > 0;

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
+import { useRising } from "@/components/event-detail/use-collapse";
 import { themed } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
 
@@ -12,16 +13,14 @@ type Props = Pick<ViewProps, "onLayout"> & {
 
 /** Stays under the tab bar, and rises with it as the hero card shrinks. */
 export function PinnedToolbar({ left, right, onLayout }: Props): ReactNode {
-  const { shrunk, inset } = useOpenEvent().collapse;
+  const { collapse } = useOpenEvent();
   const styles = useStyles();
-  const rising = useAnimatedStyle(() => ({
-    transform: [{ translateY: -shrunk.get() }],
-  }));
+  const rising = useRising(collapse);
 
   return (
     <Animated.View
       onLayout={onLayout}
-      style={[styles.toolbar, { top: inset }, rising]}
+      style={[styles.toolbar, { top: collapse.inset }, rising]}
     >
       {left}
       <View style={styles.right}>{right}</View>

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { Sheet } from "@/components/overlays/overlay";
 import { Chip } from "@/components/ui/chip";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { Icon } from "@/components/ui/icon";
+import type { IconName } from "@/components/ui/icon-set";
 import { ListRow } from "@/components/ui/list";
-import { Sheet } from "@/components/ui/overlay";
 import type { Sort } from "@/libs/view/sort";
 
 type Choice = {
@@ -25,7 +26,7 @@ const FIELDS: Record<Sort["sortField"], Choice> = {
   },
   amount: {
     name: "Amount",
-    icon: "bar-chart",
+    icon: "chart-no-axes-column",
     orders: { desc: "highest first", asc: "lowest first" },
   },
 };

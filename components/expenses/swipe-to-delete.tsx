@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { Figure } from "@/components/ui/figure";
+import { FittedText } from "@/components/ui/fitted-text";
 import { Icon } from "@/components/ui/icon";
 import { layout, VStack } from "@/components/ui/layout";
 import { themed } from "@/components/ui/theme";
@@ -65,9 +65,9 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
           <VStack fill gap="hair" style={[layout.centred, styles.action]}>
             <Icon name="trash-2" tone="onDanger" />
-            <Figure type="badge" tone="onDanger">
+            <FittedText type="badge" tone="onDanger" room={RED_WIDTH}>
               Delete
-            </Figure>
+            </FittedText>
           </VStack>
         </View>
       )}

@@ -8,6 +8,9 @@ import { Tappable } from "@/components/ui/tappable";
 import { RADIUS, SIZE } from "@/components/ui/tokens";
 import { counted, dotted } from "@/libs/text/words";
 
+/** Beside the sort, on the narrowest phone. */
+const SUMMARY_ROOM = 124;
+
 type Props = {
   count: number;
   subtotal: string;
@@ -23,7 +26,9 @@ export function FilterControl({
 }: Props): ReactNode {
   const chip = useChipStyles();
   if (count === 0) {
-    return <Chip onPage icon="sliders" label="Filter" onPress={onOpen} />;
+    return (
+      <Chip onPage icon="sliders-horizontal" label="Filter" onPress={onOpen} />
+    );
   }
 
   const summary = dotted(counted(count, "filter"), subtotal);
@@ -35,7 +40,7 @@ export function FilterControl({
         style={chip.target}
       >
         <HStack style={[chip.pill, chip.chosen, styles.pill]}>
-          <Figure type="chip" tone="accent">
+          <Figure type="chip" tone="accent" room={SUMMARY_ROOM}>
             {summary}
           </Figure>
         </HStack>

@@ -1,18 +1,20 @@
 import type { ReactNode } from "react";
-import { AmountInput } from "@/components/ui/amount-input";
+import { AmountInput } from "@/components/fields/amount-input";
+import { DayFields } from "@/components/fields/day-fields";
+import { Field, Input } from "@/components/fields/field";
+import { FieldRow } from "@/components/fields/field-row";
+import { FormScreen } from "@/components/screen/form-screen";
 import { Button, TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { Field, Input } from "@/components/ui/field";
-import { FormScreen } from "@/components/ui/form-screen";
 import { Icon } from "@/components/ui/icon";
-import { HStack, VStack } from "@/components/ui/layout";
+import { HStack } from "@/components/ui/layout";
 import { useCategories, useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
 import { useForm } from "@/hooks/forms/use-form";
 import { toggled } from "@/libs/collections";
 import { filterFormSchema, filterInput } from "@/libs/forms/filter";
 import { sumOf } from "@/libs/money/totals";
-import { UNCATEGORISED } from "@/libs/records";
+import { UNCATEGORISED, type BudgetEvent } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { counted, dotted } from "@/libs/text/words";
 import {
@@ -22,22 +24,23 @@ import {
   NO_FILTER,
   type Filter,
 } from "@/libs/view/filter";
-import { DateRangeField } from "./date-range-field";
 
 export function FilterForm({
-  eventId,
+  event,
   expenses,
   view,
   changeView,
-}: Spending & { eventId: string }): ReactNode {
+}: Spending & { event: BudgetEvent }): ReactNode {
   const money = useMoney();
-  const categories = [...useCategories(), UNCATEGORISED];
-  const schema = filterFormSchema(money);
+  const categories = useCategories();
+  const schema = filterFormSchema(money, categories);
   const form = useForm({
     title: "Filter",
-    href: routes.filter(eventId),
+    href: routes.filter(event.id),
+    needs: { events: event.id },
+    subject: () => event.name,
     schema,
-    initial: () => filterInput(view.filter, money),
+    initial: filterInput(view.filter, money),
     eager: true,
   });
 
@@ -79,7 +82,7 @@ export function FilterForm({
       />
       <Field label="Categories">
         <HStack wrap role="group" aria-label="Categories">
-          {categories.map(({ id, name, colour }) => (
+          {[...categories, UNCATEGORISED].map(({ id, name, colour }) => (
             <Chip
               key={name}
               role="checkbox"
@@ -91,32 +94,24 @@ export function FilterForm({
           ))}
         </HStack>
       </Field>
-      <DateRangeField
-        range={form.values}
-        error={form.errorOf("from") ?? form.errorOf("to")}
-        onChange={form.set}
+      <DayFields
+        days={[
+          { label: "From", ...form.dayField("from") },
+          { label: "To", ...form.dayField("to") },
+        ]}
       />
-      <Field
-        label="Amount range"
-        error={form.errorOf("minMinor") ?? form.errorOf("maxMinor")}
-      >
-        <HStack>
-          <VStack fill>
-            <AmountInput
-              label="Minimum"
-              placeholder="Minimum"
-              {...form.field("minMinor")}
-            />
-          </VStack>
-          <VStack fill>
-            <AmountInput
-              label="Maximum"
-              placeholder="Maximum"
-              {...form.field("maxMinor")}
-            />
-          </VStack>
-        </HStack>
-      </Field>
+      <FieldRow>
+        <AmountInput
+          label="Minimum"
+          placeholder="Any"
+          {...form.field("minMinor")}
+        />
+        <AmountInput
+          label="Maximum"
+          placeholder="Any"
+          {...form.field("maxMinor")}
+        />
+      </FieldRow>
     </FormScreen>
   );
 }

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from "react";
+import { showToast } from "@/components/overlays/toast";
+import { ModalScreen } from "@/components/screen/modal-screen";
 import { TextButton } from "@/components/ui/button";
-import { ModalScreen } from "@/components/ui/modal-screen";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
-import { useGoBack } from "@/hooks/app/use-go-back";
-import { useServices } from "@/hooks/app/use-services";
-import { useCommit } from "@/hooks/data/use-commit";
 import { useHasPin } from "@/hooks/data/use-overview";
-import { hashPin } from "@/libs/lock/pin-hash";
-import { NO_PIN } from "@/libs/records";
+import { useLeaveForm } from "@/hooks/forms/use-leave-form";
+import { useSetPin } from "@/hooks/lock/use-set-pin";
 import { PinChallenge } from "./pin-challenge";
-import { PinEntry, PinWarning } from "./pin-entry";
+import { PinEntry, PinWarning, type PinEntryProps } from "./pin-entry";
 
 const WORDS = {
   set: { title: "Set PIN", done: "PIN set" },
@@ -20,7 +17,8 @@ const WORDS = {
 
 function NewPin({
   onChosen,
-}: {
+  onBusyChange,
+}: Pick<PinEntryProps, "onBusyChange"> & {
   onChosen(pin: string): Promise<void>;
 }): ReactNode {
   const [first, setFirst] = useState<string | null>(null);
@@ -45,6 +43,7 @@ function NewPin({
     <PinEntry
       prompt={first === null ? "Choose a 6-digit PIN" : "Enter it again"}
       status={status}
+      onBusyChange={onBusyChange}
       onEnter={enter}
     />
   );
@@ -52,33 +51,34 @@ function NewPin({
 
 /** Whether the current PIN is asked for depends on there being one, never on the address. */
 export function ManagePin({ remove }: { remove?: boolean }): ReactNode {
-  const { hasher } = useServices();
-  const commit = useCommit();
-  const goBack = useGoBack();
+  const setPin = useSetPin();
+  const [busy, setBusy] = useState(false);
+  const { leave } = useLeaveForm({ busy });
   const [hadPin] = useState(useHasPin());
   const [proven, setProven] = useState(!hadPin);
   const { title, done } = hadPin
     ? WORDS[remove ? "remove" : "change"]
     : WORDS.set;
 
-  async function finish(pin?: string): Promise<void> {
-    await commit({
-      settings: { ...NO_PIN, ...(pin && (await hashPin(hasher, pin))) },
-    });
-    goBack();
+  async function finish(pin: string | null = null): Promise<void> {
+    await setPin(pin);
+    leave();
     showToast(done);
   }
 
   return (
     <ModalScreen
       title={title}
-      left={<TextButton label="Cancel" onPress={goBack} />}
+      left={<TextButton label="Cancel" onPress={leave} />}
+      busy={busy}
+      hidesToasts
     >
       {proven ? (
-        <NewPin onChosen={finish} />
+        <NewPin onChosen={finish} onBusyChange={setBusy} />
       ) : (
         <PinChallenge
           prompt="Enter current PIN"
+          onBusyChange={setBusy}
           onPass={remove ? finish : () => setProven(true)}
         />
       )}

@@ -6,7 +6,7 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/components/ui/theme";
 import { RADIUS, type Tone } from "@/components/ui/tokens";
-import { useSmallPhone } from "@/components/ui/use-small-phone";
+import { useViewport } from "@/components/ui/viewport";
 
 type Props = {
   disabled: boolean;
@@ -23,12 +23,13 @@ export function NumberPad({
 }: Props): ReactNode {
   const backgroundColor = usePalette()[keyTone];
   // Smaller keys let the whole pad show on a short phone.
-  const size = useSmallPhone().short ? 60 : 78;
+  const size = useViewport().short ? 60 : 78;
   const key = [layout.centred, styles.key, { width: size, height: size }];
 
   const digitKey = (digit: string): ReactNode => (
     <Tappable
       key={digit}
+      isKey
       disabled={disabled}
       onPress={() => onDigit(digit)}
       style={[key, { backgroundColor }]}
@@ -50,6 +51,7 @@ export function NumberPad({
         <View style={key} />
         {digitKey("0")}
         <Tappable
+          isKey
           aria-label="Delete digit"
           disabled={disabled}
           onPress={onDelete}

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { useVoiceOver } from "@/components/ui/announcement";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 import { Text } from "@/components/ui/text";
 import { usePinCheck } from "@/hooks/lock/use-pin-check";
 import { counted } from "@/libs/text/words";
@@ -14,7 +14,11 @@ export function PinChallenge({ onPass, ...entry }: Props): ReactNode {
   const { attempt, attemptsLeft, secondsLeft } = usePinCheck();
   const lockedOut = secondsLeft > 0;
   // Spoken once, and not at every tick.
-  useVoiceOver(lockedOut ? "Too many attempts" : "");
+  useEffect(() => {
+    if (lockedOut) {
+      AccessibilityInfo.announceForAccessibility("Too many attempts");
+    }
+  }, [lockedOut]);
 
   async function check(pin: string): Promise<boolean> {
     const right = await attempt(pin);

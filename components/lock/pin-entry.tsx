@@ -1,13 +1,13 @@
-import { useRef, useState, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { Announcement } from "@/components/ui/announcement";
 import { FailureNote } from "@/components/ui/failure-note";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { SPACE, type Tone } from "@/components/ui/tokens";
+import { useServices } from "@/hooks/app/use-services";
 import { useTask } from "@/hooks/app/use-task";
 import { PIN_LENGTH } from "@/libs/lock/pin-hash";
-import { haptics } from "@/state/haptics";
 import { NumberPad } from "./number-pad";
 import { PinDots } from "./pin-dots";
 
@@ -19,6 +19,8 @@ export type PinEntryProps = {
   keyTone?: Tone;
   above?: ReactNode;
   below?: ReactNode;
+  /** Hears when an entry is being checked or stored, which cannot be cancelled. */
+  onBusyChange?(busy: boolean): void;
   /** Gets the PIN on its sixth digit, and resolves to whether it is accepted. */
   onEnter(pin: string): Promise<boolean>;
 };
@@ -30,13 +32,16 @@ export function PinEntry({
   keyTone = "field",
   above,
   below,
+  onBusyChange,
   onEnter,
 }: PinEntryProps): ReactNode {
+  const { haptics } = useServices();
   const task = useTask();
   const [digits, setDigits] = useState("");
   const [refusals, setRefusals] = useState(0);
   // Quick thumbs can press two keys before one render.
   const latest = useRef(digits);
+  useLayoutEffect(() => onBusyChange?.(task.busy), [onBusyChange, task.busy]);
 
   function show(next: string): void {
     latest.current = next;
@@ -68,7 +73,7 @@ export function PinEntry({
       <View
         tabIndex={-1}
         onKeyDown={({ nativeEvent }) => press(nativeEvent.key)}
-        style={[layout.centred, styles.entry]}
+        style={[layout.centred, layout.noOutline, styles.entry]}
       >
         {/* On a phone, only a text input hears a hardware keyboard. */}
         <TextInput
@@ -120,8 +125,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACE.gutter,
     padding: SPACE.gutter,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   unseen: { position: "absolute", top: 0, width: 1, height: 1, opacity: 0 },
   status: { alignSelf: "stretch", minHeight: SPACE.lg },

@@ -2,11 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Figure } from "@/components/ui/figure";
+import { FittedText } from "@/components/ui/fitted-text";
 import { layout, VStack } from "@/components/ui/layout";
 import { usePalette } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
 import type { Slice } from "@/libs/report/breakdown";
 import { arcPath, arcsOf, DONUT } from "@/libs/report/donut";
+
+const HOLE = DONUT.size - DONUT.thickness * 2 - SPACE.md;
 
 /** The legend beside it gives a screen reader each slice's figures. */
 export function Donut({
@@ -42,10 +45,12 @@ export function Donut({
         ))}
       </Svg>
       <VStack gap="hair" style={[layout.centred, styles.hole]}>
-        <Figure type="caption" tone="muted">
+        <FittedText type="caption" tone="muted" room={HOLE} lines={1}>
           Total spent
+        </FittedText>
+        <Figure type="title" room={HOLE} centred>
+          {total}
         </Figure>
-        <Figure type="title">{total}</Figure>
       </VStack>
     </View>
   );
@@ -53,8 +58,5 @@ export function Donut({
 
 const styles = StyleSheet.create({
   chart: { paddingVertical: SPACE.lg },
-  hole: {
-    position: "absolute",
-    width: DONUT.size - DONUT.thickness * 2 - SPACE.xl,
-  },
+  hole: { position: "absolute", width: HOLE },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Figure } from "@/components/ui/figure";
 import { Swatch } from "@/components/ui/icon";
-import { layout } from "@/components/ui/layout";
+import { HStack, layout } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
+import { NameAndAmount } from "@/components/ui/name-and-amount";
 import { Tappable } from "@/components/ui/tappable";
-import { Text } from "@/components/ui/text";
 import { SIZE } from "@/components/ui/tokens";
 import type { Money } from "@/libs/money/money";
 import type { Slice } from "@/libs/report/breakdown";
@@ -32,23 +32,19 @@ export function LegendRow({
       style={[useListStyles().row, styles.row]}
     >
       <Swatch colour={colour} />
-      <Text numberOfLines={1} style={layout.fill}>
-        {name}
-      </Text>
-      <Figure type="strong" style={styles.amount}>
-        {amount}
-      </Figure>
-      <View style={styles.share}>
-        <Figure type="chip" tone="muted">
-          {share}
-        </Figure>
-      </View>
+      <NameAndAmount name={name} type="body">
+        <HStack wrap style={layout.shrink}>
+          <Figure type="strong">{amount}</Figure>
+          <Figure type="chip" tone="muted" style={styles.share}>
+            {share}
+          </Figure>
+        </HStack>
+      </NameAndAmount>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.touch },
-  amount: { maxWidth: "38%" },
-  share: { width: 46, alignItems: "flex-end" },
+  share: { minWidth: 46, textAlign: "right" },
 });

@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
+import { Field, TextField } from "@/components/fields/field";
+import { FormScreen } from "@/components/screen/form-screen";
 import { Chip } from "@/components/ui/chip";
-import { Field, TextField } from "@/components/ui/field";
 import { Figure } from "@/components/ui/figure";
-import { FormScreen } from "@/components/ui/form-screen";
 import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
-import { useCommit } from "@/hooks/data/use-commit";
 import { useMoney } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
-import { currencyFormSchema } from "@/libs/forms/settings";
+import { currencyFormSchema } from "@/libs/forms/currency";
 import { createMoney } from "@/libs/money/money";
 import { routes } from "@/libs/routes";
 
@@ -33,14 +32,15 @@ const COMMON_SYMBOLS = [
 ];
 
 export function CurrencyForm(): ReactNode {
-  const { locale } = useServices();
+  const { locale, commit } = useServices();
   const { symbol } = useMoney();
-  const commit = useCommit();
   const form = useForm({
     title: "Currency",
     href: routes.currency,
     schema: currencyFormSchema,
-    initial: () => ({ currencySymbol: symbol }),
+    needs: {},
+    subject: ({ currencySymbol }) => currencySymbol,
+    initial: { currencySymbol: symbol },
     eager: true,
   });
   const typed = form.values.currencySymbol.trim();

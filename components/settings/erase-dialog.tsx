@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { Confirmation } from "@/components/ui/confirmation";
-import { TextField } from "@/components/ui/field";
+import { TextField } from "@/components/fields/field";
+import { Confirmation } from "@/components/overlays/confirmation";
 import { useErase } from "@/hooks/data/use-erase";
 
 const WORD = "ERASE";

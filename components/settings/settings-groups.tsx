@@ -44,7 +44,7 @@ export function PinGroup(): ReactNode {
       )}
       {hasPin && (
         <ListRow
-          icon="unlock"
+          icon="lock-open"
           label="Remove PIN"
           onPress={open(routes.removePin)}
         />
@@ -53,8 +53,13 @@ export function PinGroup(): ReactNode {
   );
 }
 
-export function AppGroup(): ReactNode {
+export function AppGroup({ onAsk }: { onAsk(): void }): ReactNode {
   const [erasing, setErasing] = useState(false);
+
+  function askToErase(): void {
+    onAsk();
+    setErasing(true);
+  }
 
   function finishErasing(): void {
     setErasing(false);
@@ -75,7 +80,7 @@ export function AppGroup(): ReactNode {
           icon="trash-2"
           label="Erase all data"
           trail={null}
-          onPress={() => setErasing(true)}
+          onPress={askToErase}
         />
       </Group>
       {erasing && (

@@ -1,17 +1,17 @@
 import type { ComponentProps, ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Notice } from "@/components/ui/notice";
-import { Screen, ScreenBody } from "@/components/ui/screen";
+import { Notice } from "@/components/screen/notice";
+import { BareScreen, ScreenBody } from "@/components/screen/screen";
 
-/** A whole screen that needs neither the storage nor the router. */
+/** A notice that stands in for the whole app. */
 export function LaunchNotice(notice: ComponentProps<typeof Notice>): ReactNode {
   return (
     <SafeAreaProvider>
-      <Screen>
+      <BareScreen>
         <ScreenBody>
           <Notice {...notice} />
         </ScreenBody>
-      </Screen>
+      </BareScreen>
     </SafeAreaProvider>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Figure } from "./figure";
-import { Icon, type IconName } from "./icon";
+import { FittedText } from "./fitted-text";
+import { Icon } from "./icon";
+import type { IconName } from "./icon-set";
 import { layout } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
+import { Text } from "./text";
 import { themed, usePalette } from "./theme";
 import { RADIUS, SIZE, SPACE, type Tone } from "./tokens";
 
@@ -14,6 +16,9 @@ const LOOKS = {
   danger: { ground: "dangerTint", ink: "danger" },
   destructive: { ground: "danger", ink: "onDanger" },
 } satisfies Record<string, { ground: Tone; ink: Tone }>;
+
+/** With large text, two of these must still leave room for a title between them. */
+const TEXT_BUTTON_ROOM = 76;
 
 type Props = Omit<TappableProps, "children"> & { label: string };
 
@@ -34,9 +39,9 @@ export function Button({
         style,
       ]}
     >
-      <Figure type="strong" tone={ink}>
+      <Text type="strong" tone={ink} centred>
         {label}
-      </Figure>
+      </Text>
     </Tappable>
   );
 }
@@ -49,9 +54,14 @@ export function TextButton({
 }: Props & { bold?: boolean }): ReactNode {
   return (
     <Tappable {...props} style={[layout.centred, useStyles().text, style]}>
-      <Figure type={bold ? "header" : "body"} tone="accent">
+      <FittedText
+        type={bold ? "header" : "body"}
+        tone="accent"
+        room={TEXT_BUTTON_ROOM}
+        centred
+      >
         {label}
-      </Figure>
+      </FittedText>
     </Tappable>
   );
 }

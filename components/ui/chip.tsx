@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Icon, Swatch, type IconName } from "./icon";
+import { Icon, Swatch } from "./icon";
+import type { IconName } from "./icon-set";
 import { HStack, layout } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
@@ -40,7 +41,7 @@ export function Chip({
       >
         {icon && <Icon name={icon} size={15} tone={tone} />}
         {colour && <Swatch colour={colour} />}
-        <Text type="chip" tone={tone} numberOfLines={1} style={layout.shrink}>
+        <Text type="chip" tone={tone} style={layout.shrink}>
           {label}
         </Text>
       </HStack>
@@ -62,7 +63,8 @@ export const useChipStyles = themed(({ field, card, accent, accentTint }) => ({
     justifyContent: "center",
     columnGap: 6,
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.hero,
     borderWidth: SIZE.border,
     borderColor: "transparent",
     backgroundColor: field,

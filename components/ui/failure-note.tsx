@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Explanation } from "@/libs/errors";
-import { Announcement } from "./announcement";
+import { spoken } from "@/libs/text/words";
+import { LiveRegion } from "./announcement";
 import { Icon } from "./icon";
 import { HStack, VStack } from "./layout";
 import { Text } from "./text";
@@ -16,15 +17,17 @@ export function FailureNote({
   const styles = useStyles();
   if (!failure) return null;
   return (
-    <HStack role="alert" gap="md" style={styles.note}>
-      <Icon name="alert-circle" tone="danger" />
-      <VStack fill gap="hair">
-        <Announcement type="chip" tone="danger">
-          {failure.title}
-        </Announcement>
-        {failure.detail && <Text type="caption">{failure.detail}</Text>}
-      </VStack>
-    </HStack>
+    <LiveRegion role="alert" words={spoken(failure.title, failure.detail)}>
+      <HStack gap="md" style={styles.note}>
+        <Icon name="circle-alert" tone="danger" />
+        <VStack fill gap="hair">
+          <Text type="chip" tone="danger">
+            {failure.title}
+          </Text>
+          {failure.detail && <Text type="caption">{failure.detail}</Text>}
+        </VStack>
+      </HStack>
+    </LiveRegion>
   );
 }
 

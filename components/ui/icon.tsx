@@ -1,11 +1,9 @@
-import Feather from "@expo/vector-icons/Feather";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ICONS, type IconName } from "./icon-set";
 import { layout } from "./layout";
 import { usePalette } from "./theme";
 import { RADIUS, SIZE, type Tone } from "./tokens";
-
-export type IconName = keyof typeof Feather.glyphMap;
 
 /** Icons decorate. The control around one carries the name. */
 export function Icon({
@@ -17,8 +15,9 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
+  const Drawing = ICONS[name];
   return (
-    <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />
+    <Drawing size={size} color={usePalette()[tone]} style={layout.rigid} />
   );
 }
 

@@ -45,6 +45,11 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1, maxWidth: "100%" },
   shrink: { flexShrink: 1 },
+  rigid: { flexShrink: 0 },
+  /** Lies over its parent, and lets through the touches that its children do not take. */
+  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  /** Takes away a browser's focus ring. */
+  noOutline: { outlineStyle: "solid", outlineWidth: 0 },
   centred: { alignItems: "center", justifyContent: "center" },
   gutters: { paddingHorizontal: SPACE.gutter },
   /** On a wide screen, everything keeps to one centred column. */

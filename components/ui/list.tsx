@@ -1,7 +1,8 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
 import { dotted } from "@/libs/text/words";
-import { Icon, IconTile, type IconName } from "./icon";
+import { Icon, IconTile } from "./icon";
+import type { IconName } from "./icon-set";
 import { HStack, layout, VStack } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
 import { Text } from "./text";
@@ -11,9 +12,12 @@ import { RADIUS, SIZE, SPACE } from "./tokens";
 /** A card of rows, with a line between each two. */
 export function Group({
   title,
+  onCard,
   children,
 }: {
   title?: string;
+  /** For a group that stands on a form or a sheet, and not on the page. */
+  onCard?: boolean;
   children: ReactNode;
 }): ReactNode {
   const styles = useListStyles();
@@ -24,9 +28,15 @@ export function Group({
           {title}
         </Text>
       )}
-      <View style={styles.card}>
+      <View style={[styles.card, onCard && styles.onCard]}>
         {Children.map(Children.toArray(children), (child, index) => (
-          <View style={index > 0 && styles.divided}>{child}</View>
+          <View
+            style={
+              index > 0 && [styles.divided, onCard && styles.dividedOnCard]
+            }
+          >
+            {child}
+          </View>
         ))}
       </View>
     </VStack>
@@ -87,20 +97,24 @@ export function ListRow({
   );
 }
 
-export const useListStyles = themed(({ card, separator }) => ({
-  card: {
-    borderRadius: RADIUS.card,
-    backgroundColor: card,
-    overflow: "hidden",
-  },
-  divided: { borderTopWidth: 1, borderTopColor: separator },
-  row: {
-    minHeight: SIZE.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: 10,
-    outlineOffset: -SPACE.hair,
-  },
-}));
+export const useListStyles = themed(
+  ({ card, field, separator, fieldSeparator }) => ({
+    card: {
+      borderRadius: RADIUS.card,
+      backgroundColor: card,
+      overflow: "hidden",
+    },
+    onCard: { backgroundColor: field },
+    divided: { borderTopWidth: 1, borderTopColor: separator },
+    dividedOnCard: { borderTopColor: fieldSeparator },
+    row: {
+      minHeight: SIZE.row,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: SPACE.md,
+      paddingHorizontal: SPACE.gutter,
+      paddingVertical: 10,
+      outlineOffset: -SPACE.hair,
+    },
+  }),
+);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import {
-  Text as PlainText,
   StyleSheet,
+  Text as PlainText,
   type TextProps as PlainTextProps,
   type TextStyle,
 } from "react-native";
@@ -24,12 +24,36 @@ export function Text({
   return (
     <PlainText
       {...props}
-      style={[styles[type], useTones()[tone], centred && styles.centred, style]}
+      style={[
+        styles[type],
+        useTones()[tone],
+        centred ? styles.centred : styles.leading,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: "center" } });
+/** Words that stand out inside a `Text`, at its size. */
+export function Strong({
+  tone,
+  children,
+}: Pick<TextProps, "tone" | "children">): ReactNode {
+  const tones = useTones();
+  return (
+    <PlainText style={[styles.emphasis, tone && tones[tone]]}>
+      {children}
+    </PlainText>
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  centred: { textAlign: "center" },
+  // Left to itself, a name in a right-to-left script would cross its row.
+  leading: { textAlign: "left" },
+  emphasis: { fontFamily: TYPE.strong.fontFamily },
+});
 
 const useTones = themed(
   (palette) =>

@@ -8,6 +8,7 @@ const light = {
   text: "#111114",
   muted: "#64646C",
   separator: "#E6E6EB",
+  fieldSeparator: "#E1E1E8",
   track: "#E4E5EC",
   accent: "#1F56D8",
   onAccent: "#FFFFFF",
@@ -37,6 +38,7 @@ const dark: Palette = {
   text: "#FFFFFF",
   muted: "#A9A9B2",
   separator: "#303035",
+  fieldSeparator: "#3C3C42",
   track: "#26262A",
   accent: "#7BA5FF",
   onAccent: "#06122E",
@@ -102,6 +104,7 @@ export const TYPE = {
   chip: { fontFamily: FONT.medium, fontSize: 14 },
   label: { fontFamily: FONT.semibold, fontSize: 13 },
   caption: { fontFamily: FONT.regular, fontSize: 13 },
+  small: { fontFamily: FONT.regular, fontSize: 12, letterSpacing: -0.2 },
   badge: { fontFamily: FONT.semibold, fontSize: 12 },
 } satisfies Record<string, TextStyle>;
 

@@ -1,4 +1,3 @@
-import Feather from "@expo/vector-icons/Feather";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
@@ -12,7 +11,6 @@ export function useAppFonts(): boolean {
     Inter_500Medium,
     Inter_600SemiBold,
     Inter_700Bold,
-    ...Feather.font,
   });
   return loaded || error !== null;
 }

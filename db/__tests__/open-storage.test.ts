@@ -1,4 +1,5 @@
 import { planMerge, planReplace } from "@/libs/backup/plan";
+import { rootCause } from "@/libs/errors";
 import { SCHEMA_VERSION } from "@/libs/records";
 import {
   aBackup,
@@ -78,7 +79,19 @@ it.each([
 ])("has a constraint against a bad record (%#)", async (put) => {
   const { repository } = await installWith(someRecords());
   const error = await repository.write({ put }).catch((failure) => failure);
-  expect(error.cause.cause.message).toContain("CHECK constraint failed");
+  expect(rootCause(error).message).toContain("CHECK constraint failed");
+  expect(error.message).toBe("Could not save");
+});
+
+it("overwrites deleted text in its own file", async () => {
+  const secret = anExpense({ name: "Engagement ring" });
+  const { file, repository } = await installWith(
+    someRecords({ expenses: [secret, anExpense()] }),
+  );
+  const stored = async () => Buffer.from(await file.serialize()).toString();
+  expect(await stored()).toContain(secret.name);
+  await repository.write({ remove: { expenses: [secret.id] } });
+  expect(await stored()).not.toContain(secret.name);
 });
 
 describe.each([

@@ -12,7 +12,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const backup = {
   name: "backup.json",
   mimeType: "application/json",
-  content: "{}",
+  content: new TextEncoder().encode("{}"),
 };
 const lastShared = () => new File(shareAsync.mock.lastCall[0]);
 
@@ -24,6 +24,30 @@ function fileIn(folder, text) {
 }
 
 beforeEach(() => shareAsync.mockClear());
+
+it("does not share a file that a nearly full disk has cut short", async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function (bytes) {
+    write.call(this, bytes.subarray(0, 1));
+  });
+  await expect(files.share(backup)).rejects.toThrow("cut short");
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+it("finds the size of a file that is given as empty, and reads it in parts", async () => {
+  const text = "0123456789".repeat(250_000);
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: fileIn("Inbox", text).uri, name: "large.json", size: 0 }],
+  });
+  const readWhole = jest.spyOn(File.prototype, "bytes");
+  const picked = await files.pick();
+  expect(picked.size).toBe(text.length);
+  expect(Buffer.from(await picked.read()).equals(Buffer.from(text))).toBe(true);
+  expect(readWhole).not.toHaveBeenCalled();
+
+  picked.release();
+  expect(new File(Paths.cache, "Imports", "picked").exists).toBe(false);
+});
 
 it("shares one file at a time, and keeps it until the cache is cleared", async () => {
   await Promise.all([files.share(backup), files.share(backup)]);

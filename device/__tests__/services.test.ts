@@ -1,15 +1,25 @@
+import * as Haptics from "expo-haptics";
 import { getLocales } from "expo-localization";
-import * as ScreenCapture from "expo-screen-capture";
+import NativeCapture from "expo-screen-capture/build/ExpoScreenCapture";
 import { Platform } from "react-native";
+import { AppError } from "@/libs/errors";
 import { aFirstLaunch, anExpense } from "@/test/builders";
 import { openDatabaseAsync, openStatements } from "@/test/setup/expo-sqlite";
 import { appSwitcher } from "../app-switcher";
 import { clock, newId, preferences } from "../basics";
 import { storageIn } from "../database";
+import { haptics } from "../haptics";
 import { hasher } from "../hasher";
 import { phoneLocale } from "../locale";
+import { logError } from "../log";
 
-jest.mock("expo-screen-capture");
+jest.mock("expo-haptics");
+jest.mock("expo-screen-capture/build/ExpoScreenCapture", () => ({
+  preventScreenCapture: jest.fn(),
+  allowScreenCapture: jest.fn(),
+  enableAppSwitcherProtection: jest.fn(),
+  disableAppSwitcherProtection: jest.fn(),
+}));
 jest.mock("expo-localization");
 
 it("derives the standard PBKDF2-SHA256 key", async () => {
@@ -41,21 +51,51 @@ it("opens a connection of its own, and finalises even a statement that fails", a
   expect(openStatements.size).toBe(0);
 });
 
-it("hides the app in the switcher in the platform's own way", async () => {
-  const [hide, show] = Platform.select({
+it("opens the database once, however often the app is mounted", async () => {
+  openDatabaseAsync.mockClear().mockRejectedValueOnce(new Error("Busy"));
+  const open = storageIn("bunting.db");
+  await expect(open(aFirstLaunch())).rejects.toThrow("could not open");
+  expect(await open(aFirstLaunch())).toBe(await open(aFirstLaunch()));
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
+});
+
+it("hides the app in the switcher each time that it is mounted, until told otherwise", async () => {
+  const natives = Platform.select({
     ios: [
-      ScreenCapture.enableAppSwitcherProtectionAsync,
-      ScreenCapture.disableAppSwitcherProtectionAsync,
+      NativeCapture.enableAppSwitcherProtection,
+      NativeCapture.disableAppSwitcherProtection,
     ],
     android: [
-      ScreenCapture.preventScreenCaptureAsync,
-      ScreenCapture.allowScreenCaptureAsync,
+      NativeCapture.preventScreenCapture,
+      NativeCapture.allowScreenCapture,
     ],
   });
+  const calls = () => natives.map(({ mock }) => mock.calls.length);
   await appSwitcher.setHidden(true);
-  expect([hide, show].map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
+  await appSwitcher.setHidden(true);
+  expect(calls()).toEqual([2, 0]);
   await appSwitcher.setHidden(false);
-  expect(show).toHaveBeenCalled();
+  expect(calls()).toEqual([2, 1]);
+});
+
+it("leaves a choice's feedback to the system, and not to Android's motor", () => {
+  const ways = [Haptics.selectionAsync, Haptics.performAndroidHapticsAsync];
+  for (const way of ways) way.mockResolvedValue();
+  haptics.select();
+  expect(ways.map(({ mock }) => mock.calls)).toEqual(
+    Platform.select({ ios: [[[]], []], android: [[], [["clock-tick"]]] }),
+  );
+});
+
+it("logs the cause of a failed write, and none of its values", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  const { repository } = await storageIn("bunting.db")(aFirstLaunch());
+  await repository.write({ put: { expenses: [anExpense()] } }).catch(logError);
+  logError(new AppError("not-a-backup"));
+  expect(warn.mock.calls.map(String)).toEqual([
+    "Error: FOREIGN KEY constraint failed",
+  ]);
+  warn.mockRestore();
 });
 
 it("reports the number marks that are chosen on the phone", () => {

@@ -1,33 +1,48 @@
 import { useRef, useState } from "react";
 import { explain, type Explanation } from "@/libs/errors";
 import type { OnProgress } from "@/libs/progress";
-import { haptics } from "@/state/haptics";
+import { useServices } from "./use-services";
 
-type Task<Job> = {
+export type Task<Job = () => Promise<void> | void> = {
   /** Does nothing while an earlier job is running, so a double tap starts one. */
   run(job: Job): void;
+  busy: boolean;
   /** Why the last job failed. */
   failure: Explanation | null;
+  fail(error: unknown): void;
+  clearFailure(): void;
 };
 
-export function useTask(): Task<() => Promise<void>> {
+/** A job that ends within `graceMs` never shows as busy. */
+export function useTask(graceMs = 0): Task {
+  const { haptics, logError } = useServices();
   const running = useRef(false);
+  const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Explanation | null>(null);
 
-  async function run(job: () => Promise<void>): Promise<void> {
+  function fail(error: unknown): void {
+    logError(error);
+    haptics.refuse();
+    setFailure(explain(error));
+  }
+
+  async function run(job: () => Promise<void> | void): Promise<void> {
     if (running.current) return;
     running.current = true;
     setFailure(null);
+    setBusy(graceMs === 0);
+    const grace = setTimeout(() => setBusy(true), graceMs);
     try {
       await job();
     } catch (error) {
-      haptics.refuse();
-      setFailure(explain(error));
+      fail(error);
     }
+    clearTimeout(grace);
+    setBusy(false);
     running.current = false;
   }
 
-  return { run, failure };
+  return { run, busy, failure, fail, clearFailure: () => setFailure(null) };
 }
 
 export type LongTask = Task<(onProgress: OnProgress) => Promise<void>> & {
@@ -36,16 +51,16 @@ export type LongTask = Task<(onProgress: OnProgress) => Promise<void>> & {
 };
 
 export function useLongTask(): LongTask {
-  const { run, failure } = useTask();
-  const [progress, setProgress] = useState<number | null>(null);
+  const task = useTask();
+  const [progress, setProgress] = useState(0);
 
   return {
-    progress,
-    failure,
+    ...task,
+    progress: task.busy ? progress : null,
     run: (job) =>
-      run(() => {
+      task.run(() => {
         setProgress(0);
-        return job(setProgress).finally(() => setProgress(null));
+        return job(setProgress);
       }),
   };
 }

@@ -1,5 +1,4 @@
 import { useStore } from "jotai";
-import { toast } from "sonner-native";
 import { assertFileSize } from "@/libs/backup/format";
 import { backupToJson, recordsOfEvent } from "@/libs/backup/write";
 import { dayOf } from "@/libs/days";
@@ -10,7 +9,9 @@ import type { BudgetEvent, Expense } from "@/libs/records";
 import { expensesToCsv } from "@/libs/share/csv";
 import { exportName } from "@/libs/share/file-name";
 import { reportToHtml } from "@/libs/share/report";
-import { lockedAtom } from "@/state/atoms";
+import { sortExpenses } from "@/libs/view/sort";
+import { lockedAtom } from "@/state/lock";
+import { endUndo } from "@/state/undo";
 import { useServices } from "../app/use-services";
 import { useLabelOf, useMoney } from "../data/use-overview";
 
@@ -24,7 +25,7 @@ type Exports = {
 };
 
 export function useExports(): Exports {
-  const { repository, databaseFile, files, clock, dayNames, sort } =
+  const { repository, databaseFile, files, clock, dayNames, locale } =
     useServices();
   const money = useMoney();
   const labelOf = useLabelOf();
@@ -39,16 +40,18 @@ export function useExports(): Exports {
   function share(
     make: (now: Date) => Promise<OutgoingFile | OutgoingPdf>,
   ): Promise<void> {
-    // Ends any pending Undo, which could not take a deletion back out of the file.
-    toast.dismiss();
+    // An Undo could not take a deletion back out of the file.
+    endUndo(store);
     return make(clock.now()).then(handOver).catch(failAs("share-failed"));
   }
 
   async function oldestFirst(event: BudgetEvent): Promise<readonly Expense[]> {
-    return sort(await repository.expensesOf(event.id), {
-      sortField: "date",
-      sortDir: "asc",
-    });
+    const expenses = await repository.expensesOf(event.id);
+    return sortExpenses(
+      expenses,
+      { sortField: "date", sortDir: "asc" },
+      locale.tag,
+    );
   }
 
   return {
@@ -85,7 +88,9 @@ export function useExports(): Exports {
       share(async (now) => ({
         name: exportName("csv", now, event.name),
         mimeType: "text/csv",
-        content: expensesToCsv(await oldestFirst(event), labelOf),
+        content: new TextEncoder().encode(
+          expensesToCsv(await oldestFirst(event), labelOf),
+        ),
       })),
 
     pdf: (event) =>

@@ -1,11 +1,6 @@
-import {
-  useQuery,
-  type FetchQueryOptions,
-  type UseQueryResult,
-} from "@tanstack/react-query";
-import { useSetAtom } from "jotai";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useSetAtom, useStore } from "jotai";
 import { useEffect, useMemo } from "react";
-import { toast } from "sonner-native";
 import {
   modesFor,
   planMerge,
@@ -14,27 +9,16 @@ import {
   type ImportPlan,
 } from "@/libs/backup/plan";
 import type { Records } from "@/libs/records";
-import type { Repository } from "@/libs/repository";
-import { stagedImportAtom, type ReadyImport } from "@/state/atoms";
-import { cacheKeys } from "@/state/cache-keys";
+import { recordsQuery } from "@/state/queries";
+import { stagedImportAtom, type ReadyImport } from "@/state/staged-import";
+import { endUndo } from "@/state/undo";
 import { useServices } from "../app/use-services";
 
-/** Every record on the device. That is a lot to hold, so it is not kept for long. */
-export function deviceRecordsQuery(
-  repository: Repository,
-): FetchQueryOptions<Records> {
-  return {
-    queryKey: cacheKeys.records,
-    queryFn: () => repository.records(),
-    structuralSharing: false,
-    gcTime: 30_000,
-  };
-}
-
 export function useDeviceRecords(): UseQueryResult<Records> {
+  const store = useStore();
   // An Undo would change the data under the plan.
-  useEffect(() => void toast.dismiss(), []);
-  return useQuery(deviceRecordsQuery(useServices().repository));
+  useEffect(() => endUndo(store), [store]);
+  return useQuery(recordsQuery(useServices()));
 }
 
 /** A plan for each way that the file can be imported. The chosen one is written just as it was shown. */

@@ -1,15 +1,17 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useEffect } from "react";
-import { toast } from "sonner-native";
 import { firstChoices } from "@/libs/backup/plan";
 import { readBackup } from "@/libs/backup/read";
 import { explain, failAs } from "@/libs/errors";
-import { lockedAtom, stagedImportAtom, type StagedImport } from "@/state/atoms";
-import { cacheKeys } from "@/state/cache-keys";
-import { haptics } from "@/state/haptics";
+import { lockedAtom } from "@/state/lock";
+import { recordsQuery } from "@/state/queries";
+import {
+  dropImport,
+  stagedImportAtom,
+  type StagedImport,
+} from "@/state/staged-import";
 import { useServices } from "../app/use-services";
-import { deviceRecordsQuery } from "./use-import-plans";
 
 /**
  * Picks and checks a file, and resolves to whether it is ready to preview. The
@@ -17,7 +19,8 @@ import { deviceRecordsQuery } from "./use-import-plans";
  * lock may have unmounted the caller by then.
  */
 export function useStageImport(): () => Promise<boolean> {
-  const { files, databaseFile, repository } = useServices();
+  const services = useServices();
+  const { files, databaseFile, haptics, logError } = services;
   const cache = useQueryClient();
   const store = useStore();
   const status = (): StagedImport["status"] | undefined =>
@@ -32,8 +35,9 @@ export function useStageImport(): () => Promise<boolean> {
     if (status() === "reading") return false;
     store.set(stagedImportAtom, { status: "reading", progress: 0 });
     // Read afresh while the person is picking, so that the preview opens complete.
-    cache.removeQueries({ queryKey: cacheKeys.records });
-    void cache.prefetchQuery(deviceRecordsQuery(repository));
+    const records = recordsQuery(services);
+    cache.removeQueries({ queryKey: records.queryKey });
+    void cache.prefetchQuery(records);
     try {
       const picked = await files.pick().catch(failAs("file-unreadable"));
       const file =
@@ -44,8 +48,7 @@ export function useStageImport(): () => Promise<boolean> {
       advance(file && { status: "ready", file, choices: firstChoices(file) });
     } catch (error) {
       haptics.refuse();
-      // A toast would lie over the message.
-      toast.dismiss();
+      logError(error);
       advance({ status: "refused", failure: explain(error) });
     }
     return status() === "ready";
@@ -57,12 +60,7 @@ export function useDropImportOnLeave(status: StagedImport["status"]): void {
   const store = useStore();
   useEffect(
     () => () => {
-      if (
-        !store.get(lockedAtom) &&
-        store.get(stagedImportAtom)?.status === status
-      ) {
-        store.set(stagedImportAtom, null);
-      }
+      if (!store.get(lockedAtom)) dropImport(store, status);
     },
     [store, status],
   );

@@ -1,13 +1,12 @@
 import { useStore } from "jotai";
 import { firstLaunch } from "@/libs/changes/first-launch";
-import { lockedAtom, stagedImportAtom } from "@/state/atoms";
+import { lockedAtom } from "@/state/lock";
+import { stagedImportAtom } from "@/state/staged-import";
 import { useServices } from "../app/use-services";
-import { useCommit } from "./use-commit";
 
 /** Returns the app to its first launch. */
 export function useErase(): () => Promise<void> {
-  const { newId, clock, files } = useServices();
-  const commit = useCommit();
+  const { newId, clock, files, commit } = useServices();
   const store = useStore();
 
   return async () => {

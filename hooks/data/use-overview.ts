@@ -4,18 +4,13 @@ import { labelsFrom, type LabelOf } from "@/libs/categories";
 import { createMoney, type Money } from "@/libs/money/money";
 import type { Category } from "@/libs/records";
 import type { EventSummary, Overview } from "@/libs/repository";
-import { cacheKeys } from "@/state/cache-keys";
+import { overviewQuery } from "@/state/queries";
 import { useServices } from "../app/use-services";
 import { useRecord } from "./use-record";
 
 /** The overview is read at launch, so this never has to wait. */
 function useOverview<T>(select: (overview: Overview) => T): T {
-  const { repository } = useServices();
-  return useSuspenseQuery({
-    queryKey: cacheKeys.overview,
-    queryFn: () => repository.overview(),
-    select,
-  }).data;
+  return useSuspenseQuery({ ...overviewQuery(useServices()), select }).data;
 }
 
 export function useEvents(): EventSummary[] {

@@ -1,30 +1,27 @@
+import { useLocalSearchParams } from "expo-router";
 import { useStore } from "jotai";
 import { useEffect, useEffectEvent, useState } from "react";
-import { draftsAtom, lockedAtom, type Draft } from "@/state/atoms";
+import { draftsAtom, dropDraft } from "@/state/drafts";
+import { lockedAtom } from "@/state/lock";
 
-/** The input that this form held when the lock last interrupted it. */
-export function useResumedInput<Input>(href: string): Input | undefined {
+/** The edits of the draft that Resume opened this form with, if any. */
+export function useResumedEdits<Input>(): Partial<Input> {
   const store = useStore();
-  const [draft] = useState(() =>
-    store.get(draftsAtom).find((kept) => kept.href === href),
+  const { draft: id } = useLocalSearchParams<{ draft?: string }>();
+  const [edits] = useState(
+    () => store.get(draftsAtom).find((draft) => draft.id === id)?.edits ?? {},
   );
   useEffect(() => {
-    if (draft) {
-      store.set(draftsAtom, (drafts) =>
-        drafts.filter((kept) => kept !== draft),
-      );
-    }
-  }, [store, draft]);
-  return draft?.values as Input | undefined;
+    if (id) dropDraft(store, id);
+  }, [store, id]);
+  return edits;
 }
 
-/** Keeps the draft if it is the lock that unmounts the form. */
-export function useKeepOnLock(draft: Draft | null): void {
+/** Calls the listener if it is the lock that unmounts this screen. */
+export function useOnLock(listener: () => void): void {
   const store = useStore();
-  const keep = useEffectEvent(() => {
-    if (draft && store.get(lockedAtom)) {
-      store.set(draftsAtom, (drafts) => [draft, ...drafts]);
-    }
+  const onUnmount = useEffectEvent(() => {
+    if (store.get(lockedAtom)) listener();
   });
-  useEffect(() => () => keep(), []);
+  useEffect(() => () => onUnmount(), []);
 }

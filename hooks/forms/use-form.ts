@@ -1,137 +1,126 @@
-import { useFormik } from "formik";
-import { useState } from "react";
-import type { TextInput } from "react-native";
-import type * as z from "zod";
+import { useStore } from "jotai";
+import { useLayoutEffect, useRef } from "react";
 import type { Explanation } from "@/libs/errors";
-import { haptics } from "@/state/haptics";
+import { keepDraft, type Draft } from "@/state/drafts";
+import { lockedAtom } from "@/state/lock";
+import { useServices } from "../app/use-services";
 import { useTask } from "../app/use-task";
-import { useKeepOnLock, useResumedInput } from "./use-draft";
+import { useOnLock } from "./use-draft";
+import { useFields, type FieldOptions, type FormFields } from "./use-fields";
 import { useLeaveForm, type LeaveForm } from "./use-leave-form";
 
-type TextKey<Input> = {
-  [Key in keyof Input]: Input[Key] extends string | null ? Key : never;
-}[keyof Input] &
-  string;
+/** Most writes end sooner, and a flicker would only distract. */
+const BUSY_AFTER_MS = 120;
 
-type Save<Fields> = (fields: Fields) => Promise<void> | void;
+type Save<Fields> = (fields: Fields) => Promise<unknown> | void;
 
-export type FieldBinding = {
-  value: string;
-  error: string | undefined;
-  onChangeText(text: string): void;
-  ref(input: TextInput | null): void;
-};
+export type Form<Input, Fields> = FormFields<Input> &
+  Pick<LeaveForm, "interrupted"> & {
+    title: string;
+    busy: boolean;
+    /** Why the last write failed. The input is kept. */
+    failure: Explanation | null;
+    cancel(): void;
+    /** Calls `save` if the input is valid and has changed, and then leaves. */
+    submitAndLeave(save: Save<Fields>): void;
+    /** Empties the form at once and saves meanwhile, so that typing can go on. */
+    submitAndContinue(save: Save<Fields>): void;
+    /** For a write that does not use the input, such as a delete. */
+    leaveAfter(job: () => Promise<void>, navigate?: () => void): void;
+  };
 
-export type Form<Input, Fields> = LeaveForm & {
-  title: string;
-  values: Input;
-  dirty: boolean;
-  /** Why the last save failed. The input is kept. */
-  failure: Explanation | null;
-  set(change: Partial<Input>): void;
-  reset(values: Input): void;
-  errorOf(name: keyof Input & string): string | undefined;
-  /** The props that tie a text field to a value. */
-  field(name: TextKey<Input>): FieldBinding;
-  focus(name: TextKey<Input>): void;
-  /** Calls `save` if the input is valid. If not, shows why and focuses the first bad field. */
-  submit(save: Save<Fields>): void;
-  submitAndLeave(save: Save<Fields>): void;
-  /** For a write that does not use the input, such as a delete. */
-  leaveAfter(job: () => Promise<void>, navigate?: () => void): void;
-};
+type Options<Input, Fields> = FieldOptions<Input, Fields> &
+  Pick<Draft, "title" | "href" | "needs"> & {
+    subject(values: Input): Draft["subject"];
+  };
 
-type Options<Input, Fields> = {
-  title: string;
-  /** The form's own address, at which a draft is resumed. */
-  href: string;
-  schema: z.ZodType<Fields, Input>;
-  initial: () => Input;
-  /** Shows errors while typing, and not only after a try to save. */
-  eager?: boolean;
-};
-
-/** The first message for each field, in the order of the fields. */
-function faultsIn(values: unknown, schema: z.ZodType): Record<string, string> {
-  const faults: Record<string, string> = {};
-  for (const { path, message } of schema.safeParse(values).error?.issues ??
-    []) {
-    faults[String(path[0])] ??= message;
-  }
-  return faults;
-}
-
-export function useForm<Input extends Record<string, unknown>, Fields>({
+/** A form's fields, with its ways to save and to leave. Nothing typed is lost on any of them. */
+export function useForm<Input extends object, Fields extends object>({
   title,
   href,
-  schema,
-  initial,
-  eager = false,
+  needs,
+  subject,
+  ...options
 }: Options<Input, Fields>): Form<Input, Fields> {
-  const [pristine, setPristine] = useState(initial);
-  const [inputs] = useState(() => new Map<string, TextInput | null>());
-  const task = useTask();
-  const { values, errors, setValues, resetForm, validateForm } =
-    useFormik<Input>({
-      initialValues: useResumedInput<Input>(href) ?? pristine,
-      validate: (typed) => faultsIn(typed, schema),
-      validateOnMount: eager,
-      // A form can have two ways to save, so each goes through `submit`.
-      onSubmit() {},
+  const { haptics, newId } = useServices();
+  const store = useStore();
+  const task = useTask(BUSY_AFTER_MS);
+  const fields = useFields(options);
+  const { dirty, edits } = fields;
+  const { leave, interrupted } = useLeaveForm({ dirty, busy: task.busy });
+
+  const latest = useRef(fields);
+  useLayoutEffect(() => {
+    latest.current = fields;
+  });
+  // Each resolves to whether its write succeeded.
+  const savingInput = useRef<Promise<boolean>>(null);
+  const savingEarlier = useRef<Promise<boolean>>(null);
+
+  function setAside(input: FormFields<Input>): void {
+    if (!input.dirty) return;
+    const about = { title, href, needs, subject: subject(input.values) };
+    keepDraft(store, { id: newId(), ...about, edits: input.edits });
+  }
+  useOnLock(async () => (await savingInput.current) || setAside(fields));
+
+  function run(job: () => Promise<void> | void): void {
+    task.run(async () => {
+      if ((await savingEarlier.current) !== false) await job();
     });
-
-  const dirty = Object.keys(values).some(
-    (name) => values[name] !== pristine[name],
-  );
-  const leaving = useLeaveForm(dirty);
-  useKeepOnLock(dirty ? { href, title, values } : null);
-
-  const errorOf = (name: string): string | undefined =>
-    errors[name] as string | undefined;
-  const focus = (name: string): void => inputs.get(name)?.focus();
-
-  function set(change: Partial<Input>): void {
-    // Once a message shows, it goes with the keystroke that mends it.
-    const revalidate = eager || Object.keys(errors).length > 0;
-    void setValues((current) => ({ ...current, ...change }), revalidate);
   }
 
-  function submit(save: Save<Fields>): void {
-    task.run(async () => {
-      const parsed = schema.safeParse(values);
-      if (parsed.success) return save(parsed.data);
+  function submit(job: (valid: Fields) => Promise<void> | void): void {
+    run(() => {
+      const parsed = options.schema.safeParse(fields.values);
+      if (parsed.success) return job(parsed.data);
       haptics.refuse();
-      const [firstBad = ""] = Object.keys(await validateForm());
-      focus(firstBad);
+      return fields.showErrors();
     });
+  }
+
+  async function trySave(save: Save<Fields>, valid: Fields): Promise<boolean> {
+    try {
+      await save(valid);
+      return true;
+    } catch (error) {
+      task.fail(error);
+      return false;
+    }
+  }
+
+  /** Puts back the input that could not be saved. What was typed since becomes a draft. */
+  function restore(): void {
+    if (store.get(lockedAtom)) return setAside(fields);
+    setAside(latest.current);
+    latest.current.reset(edits);
   }
 
   return {
-    ...leaving,
+    ...fields,
     title,
-    values,
-    dirty,
+    interrupted,
+    busy: task.busy,
     failure: task.failure,
-    set,
-    focus,
-    errorOf,
-    reset(next) {
-      setPristine(next);
-      resetForm({ values: next });
-    },
-    field: (name) => ({
-      value: String(values[name] ?? ""),
-      error: errorOf(name),
-      onChangeText: (text) => set({ [name]: text } as Partial<Input>),
-      ref: (input) => void inputs.set(name, input),
-    }),
-    submit,
-    leaveAfter: (job, navigate) =>
-      task.run(() => job().then(() => leaving.leave(navigate))),
+    cancel: () => run(() => leave()),
+    leaveAfter: (job, navigate) => run(() => job().then(() => leave(navigate))),
+
     submitAndLeave: (save) =>
-      submit(async (fields) => {
-        await save(fields);
-        leaving.leave();
+      submit(async (valid) => {
+        // An untouched record is not stamped, or it would beat a co-organiser's real edit.
+        if (!dirty) return leave();
+        savingInput.current = trySave(save, valid);
+        if (await savingInput.current) leave();
+      }),
+
+    submitAndContinue: (save) =>
+      submit((valid) => {
+        fields.reset();
+        savingEarlier.current = trySave(save, valid).then((saved) => {
+          savingEarlier.current = null;
+          if (!saved) restore();
+          return saved;
+        });
       }),
   };
 }

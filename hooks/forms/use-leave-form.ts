@@ -13,15 +13,23 @@ export type LeaveForm = {
   interrupted: { discard(): void; stay(): void } | null;
 };
 
-export function useLeaveForm(dirty: boolean): LeaveForm {
+/** While `busy`, a swipe or Back does nothing: the write would look cancelled, and happen anyway. */
+export function useLeaveForm({
+  dirty = false,
+  busy,
+}: {
+  dirty?: boolean;
+  busy: boolean;
+}): LeaveForm {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const onPurpose = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(dirty, ({ data }) =>
-    onPurpose.current ? navigation.dispatch(data.action) : setHeld(data.action),
-  );
+  usePreventRemove(dirty || busy, ({ data }) => {
+    if (onPurpose.current) navigation.dispatch(data.action);
+    else if (!busy) setHeld(data.action);
+  });
 
   return {
     leave(navigate = goBack) {

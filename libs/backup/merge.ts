@@ -1,3 +1,4 @@
+import { categoryFinder } from "../categories";
 import { byId } from "../collections";
 import { stampAfter } from "../instants";
 import type {
@@ -7,7 +8,6 @@ import type {
   Expense,
   Records,
 } from "../records";
-import { foldCase } from "../text/fold";
 
 /** An expense that one side has and the other deleted later. */
 export type Disputed = {
@@ -74,14 +74,9 @@ function adoptCategories(
   file: Records,
 ): Pick<Records, "categories" | "expenses"> {
   const ids = byId(mine);
-  const names = new Map(
-    mine.map((category) => [foldCase(category.name), category]),
-  );
+  const named = categoryFinder(mine);
   const matches = new Map<string | null, Category | undefined>(
-    file.categories.map(({ id, name }) => [
-      id,
-      ids.get(id) ?? names.get(foldCase(name)),
-    ]),
+    file.categories.map(({ id, name }) => [id, ids.get(id) ?? named(name)]),
   );
   return {
     categories: file.categories.filter(({ id }) => !matches.get(id)),
@@ -133,9 +128,9 @@ export function mergeRecords(
     const mine = myExpenses.get(theirs.id);
     const deletion = myDeletions.get(theirs.id);
     const newer = mine ? reconcile(theirs, mine) : theirs;
-    if (deletion && deletes(deletion, theirs))
+    if (deletion && deletes(deletion, theirs)) {
       dispute(theirs, deletion, "device");
-    else if (newer) put.expenses.push(newer);
+    } else if (newer) put.expenses.push(newer);
   }
 
   for (const deletion of file.deletions) {

@@ -23,7 +23,8 @@ function parseJson(bytes: Uint8Array): unknown {
       cause instanceof SyntaxError
         ? "It is neither a database nor valid JSON. If it was a backup, it has been cut short or edited."
         : "It is neither a database nor text saved as UTF-8.";
-    throw new AppError("not-a-backup", { detail, cause });
+    // The cause is left behind, since it quotes the file.
+    throw new AppError("not-a-backup", { detail });
   }
 }
 

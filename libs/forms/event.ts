@@ -1,7 +1,7 @@
 import * as z from "zod";
 import type { Money } from "../money/money";
 import { eventSchema, noteSchema, type BudgetEvent } from "../records";
-import { asTyped, typedAmount, type Typed } from "./typed";
+import { asTyped, typedAmount, typedName, type Typed } from "./typed";
 
 export type EventFields = Pick<
   BudgetEvent,
@@ -14,7 +14,7 @@ export function eventFormSchema(
 ): z.ZodType<EventFields, EventInput> {
   const { name, type, date } = eventSchema.shape;
   return z.object({
-    name,
+    name: typedName(name),
     type,
     budgetMinor: typedAmount(money).transform((minor) => minor ?? 0),
     date: date.unwrap(),

@@ -1,16 +1,12 @@
 import * as z from "zod";
 import type { Money } from "../money/money";
-import {
-  categorySchema,
-  expenseSchema,
-  noteSchema,
-  type Expense,
-} from "../records";
-import { asTyped, typedAmount, type Typed } from "./typed";
+import { expenseSchema, noteSchema, type Expense } from "../records";
+import { categoryNameSchema } from "./category";
+import { asTyped, typedAmount, typedName, type Typed } from "./typed";
 
 export type ExpenseFields = Omit<
   Expense,
-  "eventId" | "createdAt" | "updatedAt"
+  "id" | "eventId" | "createdAt" | "updatedAt"
 > & {
   /** The name under "New category". Null while that field is closed. */
   newCategory: string | null;
@@ -22,10 +18,9 @@ const NOT_ABOVE_ZERO = "Enter an amount above zero";
 export function expenseFormSchema(
   money: Money,
 ): z.ZodType<ExpenseFields, ExpenseInput> {
-  const { id, name, categoryId, date } = expenseSchema.shape;
+  const { name, categoryId, date } = expenseSchema.shape;
   return z.object({
-    id,
-    name,
+    name: typedName(name),
     amountMinor: typedAmount(money, NOT_ABOVE_ZERO).pipe(
       z.number("Enter an amount").positive(NOT_ABOVE_ZERO),
     ),
@@ -34,19 +29,18 @@ export function expenseFormSchema(
       .string()
       .nullable()
       .transform((typed) => typed?.trim() || null)
-      .pipe(categorySchema.shape.name.nullable()),
+      .pipe(categoryNameSchema.nullable()),
     date,
     note: noteSchema,
   });
 }
 
 export function expenseInput(
-  start: Pick<Expense, "id" | "date"> & Partial<Expense>,
+  start: Pick<Expense, "date"> & Partial<Expense>,
   money: Money,
 ): ExpenseInput {
-  const { id, date, name = "", amountMinor, categoryId = null, note } = start;
+  const { date, name = "", amountMinor, categoryId = null, note } = start;
   return {
-    id,
     name,
     amountMinor: asTyped(amountMinor, money),
     categoryId,

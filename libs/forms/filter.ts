@@ -1,7 +1,8 @@
 import type * as z from "zod";
 import type { Day } from "../days";
 import type { Money } from "../money/money";
-import { filterSchema, type Filter } from "../view/filter";
+import type { Category } from "../records";
+import { filterSchema, withKnownCategories, type Filter } from "../view/filter";
 import { asTyped, typedAmount, type Typed } from "./typed";
 
 type FilterInput = Typed<Filter, "minMinor" | "maxMinor">;
@@ -13,7 +14,10 @@ function inOrder<T extends Day | number>(
   return low === null || high === null || low <= high;
 }
 
-export function filterFormSchema(money: Money): z.ZodType<Filter, FilterInput> {
+export function filterFormSchema(
+  money: Money,
+  categories: readonly Category[],
+): z.ZodType<Filter, FilterInput> {
   return filterSchema
     .extend({ minMinor: typedAmount(money), maxMinor: typedAmount(money) })
     .refine(({ from, to }) => inOrder(from, to), {
@@ -23,7 +27,8 @@ export function filterFormSchema(money: Money): z.ZodType<Filter, FilterInput> {
     .refine(({ minMinor, maxMinor }) => inOrder(minMinor, maxMinor), {
       path: ["maxMinor"],
       error: "The maximum is below the minimum",
-    });
+    })
+    .transform((filter) => withKnownCategories(filter, categories));
 }
 
 export function filterInput(filter: Filter, money: Money): FilterInput {

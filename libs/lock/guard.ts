@@ -1,4 +1,4 @@
-import type { Clock, Hasher } from "../ports";
+import type { Clock, Hasher, LogError } from "../ports";
 import type { LockSettings } from "../records";
 import type { Repository } from "../repository";
 import { pinMatches } from "./pin-hash";
@@ -18,6 +18,8 @@ export interface Guard {
   leave(): void;
   /** Call when it returns. Says whether it must lock. */
   comeBack(): boolean;
+  /** How often the app has been away long enough to lock, with or without a PIN. */
+  longAbsences(): number;
   /** Takes in settings that another write has stored, such as a new PIN. */
   adopt(stored: Partial<LockSettings>): void;
 }
@@ -26,21 +28,24 @@ type GuardNeeds = {
   repository: Pick<Repository, "write">;
   clock: Clock;
   hasher: Hasher;
+  logError: LogError;
 };
 
 export function createGuard(
-  { repository, clock, hasher }: GuardNeeds,
+  { repository, clock, hasher, logError }: GuardNeeds,
   stored: LockSettings,
 ): Guard {
   // Memory is the authority and storage its copy, so that a full disk neither
-  // locks the owner out nor skips the lock. A launch always locks, so an
-  // absence from before it no longer counts.
-  const state: LockSettings = { ...stored, lastBackgroundAt: null };
+  // locks the owner out nor skips the lock.
+  const state = { ...stored };
+  // A launch always locks, so an absence from before it does not count.
+  let leftAt: Date | null = null;
+  let longAbsences = 0;
   let mostLockoutMs = LOCKOUT_MS;
 
   async function remember(settings: Partial<LockSettings>): Promise<void> {
     Object.assign(state, settings);
-    await repository.write({ settings }).catch(() => {});
+    await repository.write({ settings }).catch(logError);
   }
 
   function fromNow(milliseconds: number): string {
@@ -83,18 +88,25 @@ export function createGuard(
       return right;
     },
 
+    // Noted even with no PIN, since one may be on its way to storage.
     leave() {
-      if (state.pinHash !== null && state.lastBackgroundAt === null) {
-        void remember({ lastBackgroundAt: fromNow(0) });
+      leftAt ??= clock.now();
+      if (state.pinHash !== null) {
+        void remember({ lastBackgroundAt: leftAt.toISOString() });
       }
     },
 
     comeBack() {
-      if (state.lastBackgroundAt === null) return false;
-      const awayMs = clock.now().getTime() - Date.parse(state.lastBackgroundAt);
-      void remember({ lastBackgroundAt: null });
-      return awayMs < 0 || awayMs >= MAX_AWAY_MS;
+      if (leftAt === null) return false;
+      const awayMs = clock.now().getTime() - leftAt.getTime();
+      leftAt = null;
+      if (state.lastBackgroundAt) void remember({ lastBackgroundAt: null });
+      if (awayMs >= 0 && awayMs < MAX_AWAY_MS) return false;
+      longAbsences += 1;
+      return state.pinHash !== null;
     },
+
+    longAbsences: () => longAbsences,
 
     adopt(settings) {
       Object.assign(state, settings);

@@ -35,6 +35,13 @@ export function balanceOf({
   };
 }
 
+/** What stands over an event's main figure. */
+export const HEADLINE_LABELS: Record<Balance["standing"], string> = {
+  within: "Remaining",
+  over: "Balance",
+  "no-budget": "Total spent",
+};
+
 /** "$649.50", "Over by $20.00" or "No budget set". */
 export function headline(
   { standing, remainingMinor }: Balance,

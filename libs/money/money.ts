@@ -1,4 +1,5 @@
 import type { Locale } from "../ports";
+import { isolated } from "../text/characters";
 import { parseAmount, type ParsedAmount } from "./parse-amount";
 
 /** Writes and reads amounts for one locale and currency symbol. */
@@ -31,7 +32,7 @@ export function createMoney(locale: Locale, symbol: string): Money {
   const usualDecimalMark = usualMarks.at(-1) ?? ".";
   const decimalMark = locale.decimalMark ?? usualDecimalMark;
   const groupingMark = locale.groupingMark ?? usualMarks.at(-2) ?? "";
-  const prefix = /[\p{L}.]$/u.test(symbol) ? `${symbol}\u00a0` : symbol;
+  const prefix = isolated(symbol) + (/[\p{L}.]$/u.test(symbol) ? "\u00a0" : "");
 
   // The largest possible total has 15 digits, all of which a double keeps.
   const formatBare = (minor: number): string =>

@@ -1,7 +1,12 @@
 import { MAX_AMOUNT_MINOR } from "../limits";
 
 export type AmountFault =
-  "missing" | "not-an-amount" | "too-precise" | "negative" | "too-large";
+  | "missing"
+  | "not-an-amount"
+  | "too-precise"
+  | "thousands-or-decimals"
+  | "negative"
+  | "too-large";
 export type ParsedAmount = { minor: number } | { fault: AmountFault };
 
 const DIGIT = /\p{Nd}/u;
@@ -59,9 +64,11 @@ function wholeDigits(text: string, decimalMark?: string): string | null {
 function readNumber(text: string, groupingMark: string): ParsedAmount {
   if (!/\d/.test(text)) return { fault: "not-an-amount" };
 
-  const loneMark = /^\d+([.,])\d{3}$/.exec(text)?.[1];
-  const whole =
-    loneMark && loneMark !== groupingMark ? null : wholeDigits(text);
+  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
+  if (loneMark && loneMark !== groupingMark) {
+    return { fault: "thousands-or-decimals" };
+  }
+  const whole = wholeDigits(text);
   if (whole !== null) return { minor: Number(`${whole}00`) };
 
   const [, before = text, mark, decimals = ""] = LAST_MARK.exec(text) ?? [];

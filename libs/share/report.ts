@@ -1,7 +1,12 @@
 import type { CategoryLabel, LabelOf } from "../categories";
 import type { Day, DayNames } from "../days";
 import { typeAndDate } from "../event-types";
-import { balanceOf, headline, usedLabel } from "../money/balance";
+import {
+  balanceOf,
+  headline,
+  HEADLINE_LABELS,
+  usedLabel,
+} from "../money/balance";
 import type { Money } from "../money/money";
 import { sumOf } from "../money/totals";
 import type { BudgetEvent, Expense } from "../records";
@@ -46,7 +51,9 @@ function figures({ event, expenses, money }: Report): Markup {
       <dd>${money.format(spentMinor)}</dd>
     </div>
     <div class="${balance.standing}">
-      <dt>Remaining</dt>
+      <dt>
+        ${balance.standing === "no-budget" ? "Budget" : HEADLINE_LABELS[balance.standing]}
+      </dt>
       <dd>${headline(balance, money)}</dd>
     </div>
   </dl>`;

@@ -4,3 +4,19 @@ export function fitsLength(text: string, max: number): boolean {
     text.length <= max || (text.length <= max * 2 && [...text].length <= max)
   );
 }
+
+// Control and format characters, variation selectors, and letters that are drawn as nothing.
+const UNSEEN =
+  /(?!\s)[\p{Cc}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|[\ufe00-\ufe0f]|\u034f/gu;
+
+/** What a reader sees of a text, with single spaces between its words. */
+export function visibleText(text: string): string {
+  return text.replace(UNSEEN, "").replace(/\s+/g, " ").trim();
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Fences in right-to-left text, so that it cannot reorder the words and figures around it. */
+export function isolated(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}

@@ -1,7 +1,14 @@
+import { visibleText } from "./characters";
+
 /** The form in which two texts that differ only by case are equal, in any script. */
 export function foldCase(text: string): string {
   // Upper case last: it merges ß with ss, and σ with ς.
   return text.toLowerCase().toUpperCase().normalize("NFC");
+}
+
+/** The form in which two names that read alike are equal: blind to case, spacing and unseen characters. */
+export function foldName(name: string): string {
+  return foldCase(visibleText(name));
 }
 
 // Latin, Greek and Cyrillic accents, and the optional vowel points of Hebrew and

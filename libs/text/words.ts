@@ -1,3 +1,5 @@
+import { isolated } from "./characters";
+
 const wholeNumber = new Intl.NumberFormat("en");
 
 export function formatCount(count: number): string {
@@ -24,7 +26,12 @@ type Part = string | null | undefined | false;
 
 /** Joins the parts that are present with a middle dot. */
 export function dotted(...parts: Part[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts.flatMap((part) => (part ? isolated(part) : [])).join(" · ");
+}
+
+/** A person's own words, inside a sentence of the app's. */
+export function quoted(text: string): string {
+  return `“${isolated(text)}”`;
 }
 
 /** The same for a screen reader, which pauses at commas. */

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import type { Day } from "../days";
-import type { Expense } from "../records";
+import type { Category, Expense } from "../records";
 import { containing } from "./search";
 
 export const filterSchema = z.object({
@@ -40,6 +40,19 @@ export function choiceOf(ids: (string | null)[]): CategoryChoice {
     categoryIds: ids.filter((id) => id !== null),
     includeUncategorised: ids.includes(null),
   };
+}
+
+/** Leaves out categories that have been deleted. No chip shows them, so they would hide rows unseen. */
+export function withKnownCategories(
+  filter: Filter,
+  categories: readonly Category[],
+): Filter {
+  const categoryIds = filter.categoryIds.filter((chosen) =>
+    categories.some(({ id }) => id === chosen),
+  );
+  return categoryIds.length < filter.categoryIds.length
+    ? { ...filter, categoryIds }
+    : filter;
 }
 
 /** One each for categories, dates, amounts and text. */

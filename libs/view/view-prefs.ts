@@ -39,31 +39,13 @@ export function writeViewPrefs(
   return store.setItem(KEY_PREFIX + eventId, JSON.stringify(prefs));
 }
 
-export function outdatesViewPrefs({ clear, remove }: Changes): boolean {
-  return Boolean(clear || remove?.events || remove?.categories);
-}
-
-/** Takes the events and categories that a write removed out of the stored preferences. */
+/** Forgets the preferences of the events that a write removed. */
 export async function pruneViewPrefs(
   store: KeyValueStore,
   { clear, remove }: Changes,
 ): Promise<void> {
-  const keys = (await store.getAllKeys()).filter((key) =>
-    key.startsWith(KEY_PREFIX),
-  );
-  for (const key of keys) {
-    const eventId = key.slice(KEY_PREFIX.length);
-    if (clear || remove?.events?.includes(eventId)) {
-      await store.removeItem(key);
-    } else if (remove?.categories) {
-      const { filter, ...sort } = await readViewPrefs(store, eventId);
-      const categoryIds = filter.categoryIds.filter(
-        (id) => !remove.categories?.includes(id),
-      );
-      await writeViewPrefs(store, eventId, {
-        ...sort,
-        filter: { ...filter, categoryIds },
-      });
-    }
-  }
+  const keys = clear
+    ? (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
+    : (remove?.events ?? []).map((eventId) => KEY_PREFIX + eventId);
+  for (const key of keys) await store.removeItem(key);
 }

@@ -2,14 +2,15 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { anExpense, someRecords } from "../builders";
 import { installWith, sqliteDevice } from "../sqlite";
-import { expectText, fill, launch, press, servicesOn, tap } from "./phone";
-
-async function openWedding(expenses) {
-  const install = await installWith(someRecords({ expenses }));
-  await launch(servicesOn(install.openStorage));
-  await tap(/^Garden wedding/);
-  return install;
-}
+import {
+  expectText,
+  fill,
+  launch,
+  openWedding,
+  press,
+  servicesOn,
+  tap,
+} from "./phone";
 
 it("logs expenses against a budget, and has them and their sort after a restart", async () => {
   const services = servicesOn((await sqliteDevice()).openStorage);

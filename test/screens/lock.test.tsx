@@ -1,10 +1,27 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { hashPin } from "@/libs/lock/pin-hash";
-import { anExpense, EVENT_ID, someRecords } from "../builders";
+import {
+  aBackup,
+  anExpense,
+  aPickedFile,
+  EVENT_ID,
+  NOW,
+  someRecords,
+} from "../builders";
 import { createMemoryRepository } from "../memory-repository";
 import { everyRoute } from "../routes";
-import { expectText, fill, launch, moveAppTo, servicesOn, tap } from "./phone";
+import {
+  expectText,
+  expectValue,
+  fill,
+  holdNext,
+  launch,
+  moveAppTo,
+  press,
+  servicesOn,
+  tap,
+} from "./phone";
 
 const PIN = "123456";
 let services, repository;
@@ -106,3 +123,106 @@ it("unlocks, locks and locks out when nothing can be written", async () => {
   await expectText("Too many attempts. Try again in 30 s");
   expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
 });
+
+describe("a draft", () => {
+  beforeEach(async () => {
+    await tap(...PIN, /^Garden wedding/, "Add expense");
+    await fill({ Name: "Band" });
+    await stayAway(60);
+    await tap(...PIN);
+  });
+
+  it("is opened by Resume alone", async () => {
+    await tap(/^Garden wedding/, "Add expense");
+    expectValue("Name", "");
+    await tap("Cancel", "Back", "Resume");
+    expectValue("Name", "Band");
+  });
+
+  it("is named, and discarding it can be undone", async () => {
+    await tap("Discard");
+    expect(screen.queryByText("Resume")).toBeNull();
+    await tap("Undo");
+    await expectText("Band · Garden wedding");
+  });
+});
+
+it("saves only the fields that a draft changed, over a merge that came between", async () => {
+  await tap(...PIN, /^Garden wedding/, /^Cake/);
+  await fill({ Note: "Two tiers" });
+  await stayAway(60);
+
+  const [cake] = await repository.expensesOf(EVENT_ID);
+  services.files.pick.mockResolvedValue(
+    aPickedFile(
+      aBackup({
+        expenses: [
+          { ...cake, amountMinor: 300_00, updatedAt: NOW.toISOString() },
+        ],
+      }),
+    ),
+  );
+  await tap(
+    ...PIN,
+    "Settings",
+    "Import file",
+    "Confirm import",
+    "Back",
+    "Resume",
+    "Save",
+  );
+  expect(await repository.expensesOf(EVENT_ID)).toMatchObject([
+    { amountMinor: 300_00, note: "Two tiers" },
+  ]);
+});
+
+it("ignores a deleted category in a resumed filter", async () => {
+  await tap(...PIN, "Settings", "Categories", "Add category");
+  await fill({ Name: "Music" });
+  await tap("Save", "Back", "Back", /^Garden wedding/, "Filter");
+  await press("checkbox", "Music");
+  await fill({ Minimum: "1" });
+  await stayAway(60);
+  await tap(
+    ...PIN,
+    "Settings",
+    "Categories",
+    /^Music/,
+    "Delete category",
+    "Delete",
+  );
+  await tap(
+    "Back",
+    "Back",
+    "Resume",
+    "Show 1 expense · $30.00",
+    /^Garden wedding/,
+  );
+  await expectText("1 filter · $30.00");
+});
+
+it("has no Cancel while Remove PIN is running, and no toast over the pad", async () => {
+  await tap(...PIN, "Settings", "Remove PIN");
+  const finishHash = holdNext(services.hasher, "pbkdf2Sha256");
+  await tap(...PIN);
+  expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  await finishHash();
+  await expectText("PIN removed");
+  await tap("Set PIN");
+  expect(screen.queryByText("PIN removed")).toBeNull();
+});
+
+it.each(["while away", "after the return"])(
+  "locks if it is left on the last digit of a new PIN, which is stored %s",
+  async (when) => {
+    await tap(...PIN, "Settings", "Remove PIN", ...PIN, "Set PIN", ...PIN);
+    const finishHash = holdNext(services.hasher, "pbkdf2Sha256");
+    await tap(...PIN);
+    await moveAppTo("background");
+    if (when === "while away") await finishHash();
+    services.clock.advance(600_000);
+    await moveAppTo("active");
+    await finishHash();
+    expectLocked();
+  },
+);

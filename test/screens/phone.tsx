@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { Root } from "@/root";
-import { nextId } from "../builders";
+import { nextId, someRecords } from "../builders";
 import { fakeClock, fakeHasher, fakeKeyValueStore } from "../fakes";
+import { installWith } from "../sqlite";
 
 export function servicesOn(openStorage) {
   return {
@@ -18,6 +19,8 @@ export function servicesOn(openStorage) {
       clearCache: jest.fn(async () => {}),
     },
     appSwitcher: { setHidden: jest.fn(async () => {}) },
+    haptics: { select: jest.fn(), confirm: jest.fn(), refuse: jest.fn() },
+    logError: jest.fn(),
     locale: { tag: "en-US" },
     DayPicker: jest.fn(() => null),
   };
@@ -58,3 +61,29 @@ export async function fill(values) {
 
 export const expectText = async (text) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
+
+/** Launches with these expenses, and opens their event. */
+export async function openWedding(expenses, lists = {}) {
+  const install = await installWith(someRecords({ expenses, ...lists }));
+  const services = servicesOn(async () => install);
+  await launch(services);
+  await tap(/^Garden wedding/);
+  return { ...install, ...services };
+}
+
+/** Makes the next call wait, as on a slow phone. Returns a way to let it go on, or to fail it. */
+export function holdNext(owner, method) {
+  const original = owner[method];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  owner[method] = async (...call) => {
+    owner[method] = original;
+    const error = await released;
+    if (error) throw error;
+    return original(...call);
+  };
+  return (error?) => act(async () => release(error));
+}
+
+export const expectValue = (label, value) =>
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(value);

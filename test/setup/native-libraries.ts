@@ -17,6 +17,9 @@ jest.mock("@react-native-async-storage/async-storage", () =>
     "@react-native-async-storage/async-storage/jest/async-storage-mock",
   ),
 );
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
 jest.mock("react-native-quick-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-sqlite", () => jest.requireActual("./expo-sqlite"));
 

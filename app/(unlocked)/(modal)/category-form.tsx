@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { CategoryForm } from "@/components/categories/category-form";
-import { NotFound } from "@/components/ui/not-found";
+import { NotFound } from "@/components/screen/not-found";
 import { useCategories } from "@/hooks/data/use-overview";
 import { useRecord } from "@/hooks/data/use-record";
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { EventForm } from "@/components/events/event-form";
-import { NotFound } from "@/components/ui/not-found";
+import { NotFound } from "@/components/screen/not-found";
 import { useEvent } from "@/hooks/data/use-overview";
 
 export default function EventFormRoute(): ReactNode {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ExpenseForm } from "@/components/expense-form/expense-form";
-import { NotFound } from "@/components/ui/not-found";
-import { QueryFallback } from "@/components/ui/notice";
+import { NotFound } from "@/components/screen/not-found";
+import { QueryFallback } from "@/components/screen/notice";
 import { useEvent } from "@/hooks/data/use-overview";
 import { useRecord } from "@/hooks/data/use-record";
 import { useSpending } from "@/hooks/data/use-spending";

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { FilterForm } from "@/components/filter/filter-form";
-import { NotFound } from "@/components/ui/not-found";
-import { QueryFallback } from "@/components/ui/notice";
+import { NotFound } from "@/components/screen/not-found";
+import { QueryFallback } from "@/components/screen/notice";
 import { useEvent } from "@/hooks/data/use-overview";
 import { useSpending } from "@/hooks/data/use-spending";
 
@@ -13,7 +13,7 @@ export default function FilterRoute(): ReactNode {
 
   if (!event) return <NotFound what="Event" />;
   return spending ? (
-    <FilterForm eventId={eventId} {...spending} />
+    <FilterForm event={event} {...spending} />
   ) : (
     <QueryFallback query={query} />
   );

@@ -1,12 +1,12 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ImportPreview } from "@/components/backup/import-preview";
-import { NotFound } from "@/components/ui/not-found";
-import { QueryFallback } from "@/components/ui/notice";
+import { NotFound } from "@/components/screen/not-found";
+import { QueryFallback } from "@/components/screen/notice";
 import { useDeviceRecords } from "@/hooks/backup/use-import-plans";
 import { useDropImportOnLeave } from "@/hooks/backup/use-stage-import";
 import { useLastKnown } from "@/hooks/data/use-record";
-import { stagedImportAtom } from "@/state/atoms";
+import { stagedImportAtom } from "@/state/staged-import";
 
 export default function ImportRoute(): ReactNode {
   const current = useAtomValue(stagedImportAtom);

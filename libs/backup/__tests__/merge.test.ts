@@ -180,3 +180,32 @@ describe("two phones with clocks that disagree", () => {
     );
   });
 });
+
+it("settles a tie in the same way on both phones", async () => {
+  const cake = anExpense();
+  const sides = [40_00, 50_00].map((amountMinor) =>
+    someRecords({ expenses: [{ ...cake, amountMinor }] }),
+  );
+  for (const side of [0, 1]) {
+    const phone = await phoneWith(side, sides[side]);
+    const merged = await importInto(
+      phone,
+      aBackup(sides[1 - side]),
+      merging(NOW),
+    );
+    expect(merged.expenses).toMatchObject([{ amountMinor: 50_00 }]);
+  }
+});
+
+it("lets a deletion remove an expense of its own event only", async () => {
+  const cake = anExpense();
+  const file = aBackup({
+    events: [anEvent({ id: uuid(2) })],
+    deletions: [aDeletion({ id: cake.id, eventId: uuid(2) })],
+  });
+  const phone = await phoneWith(0, someRecords({ expenses: [cake] }));
+  expect(await importInto(phone, file, merging(NOW))).toMatchObject({
+    expenses: [cake],
+    deletions: [],
+  });
+});

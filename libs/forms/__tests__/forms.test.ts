@@ -1,17 +1,18 @@
 import { aCategory, uuid } from "@/test/builders";
 import { createMoney } from "../../money/money";
 import { NO_FILTER } from "../../view/filter";
+import { categoryFormSchema } from "../category";
+import { currencyFormSchema } from "../currency";
+import { errorsIn, isDirty } from "../edits";
 import { eventFormSchema } from "../event";
 import { expenseFormSchema } from "../expense";
 import { filterFormSchema } from "../filter";
-import { categoryFormSchema, currencyFormSchema } from "../settings";
 
 const money = createMoney({ tag: "en-US" }, "$");
 const FORMS = {
   expense: [
     expenseFormSchema(money),
     {
-      id: uuid(1),
       name: "Cake",
       amountMinor: "30",
       categoryId: null,
@@ -25,7 +26,8 @@ const FORMS = {
     { name: "Picnic", type: "other", budgetMinor: "5", date: null, note: "" },
   ],
   category: [
-    categoryFormSchema([
+    categoryFormSchema(aCategory({ name: "Food & Drink\u200b" }), [
+      aCategory({ name: "Food & Drink" }),
       aCategory({ name: "Décor" }),
       aCategory({ name: "Straße" }),
     ]),
@@ -33,7 +35,7 @@ const FORMS = {
   ],
   currency: [currencyFormSchema, {}],
   filter: [
-    filterFormSchema(money),
+    filterFormSchema(money, []),
     { ...NO_FILTER, minMinor: "", maxMinor: "" },
   ],
 };
@@ -49,6 +51,9 @@ it.each([
   ["expense", { name: "🎂".repeat(60) }, { name: "🎂".repeat(60) }],
   ["event", { budgetMinor: "" }, { budgetMinor: 0 }],
   ["category", { name: "Decor" }, { name: "Decor" }],
+  ["category", { name: "Food & Drink\u200b" }, { colour: "#12A594" }],
+  ["expense", { name: "👨‍👩‍👧" }, { name: "👨‍👩‍👧" }],
+  ["filter", { categoryIds: [uuid(404)] }, { categoryIds: [] }],
   ["currency", { currencySymbol: " kr. " }, { currencySymbol: "kr." }],
   [
     "filter",
@@ -61,6 +66,12 @@ it.each([
 
 it.each([
   ["expense", { name: "  " }, "Enter a name"],
+  ["expense", { name: "\u200b" }, "Enter a name"],
+  ["event", { name: "\u2060 \u3164" }, "Enter a name"],
+  ["category", { name: "\u200d" }, "Enter a name"],
+  ["category", { name: "Food  & Drink" }, "already exists"],
+  ["category", { name: "food\u00a0&\u200b drink" }, "already exists"],
+  ["category", { name: "Uncate\u00adgorised" }, "kept for expenses"],
   ["expense", { name: "x".repeat(61) }, "Use 60 characters or fewer"],
   ["expense", { name: "a\0b" }, "cannot be saved"],
   ["expense", { note: "half \ud83c" }, "cannot be saved"],
@@ -88,4 +99,29 @@ it.each([
     path: [Object.keys(typed)[0]],
     message: expect.stringContaining(message),
   });
+});
+
+it("shows how to type thousands where their mark is not the device's", () => {
+  const schema = eventFormSchema(
+    createMoney(
+      { tag: "de-AT", decimalMark: ",", groupingMark: "\u00a0" },
+      "€",
+    ),
+  );
+  expect(
+    errorsIn({ ...FORMS.event[1], budgetMinor: "12.000" }, schema),
+  ).toEqual({
+    budgetMinor: "For thousands, type 12000. Use no more than 2 decimals",
+  });
+});
+
+it.each([
+  [{ amountMinor: "30.00" }, false],
+  [{ name: "Cake " }, false],
+  [{ newCategory: "" }, false],
+  [{ amountMinor: "31" }, true],
+  [{ amountMinor: "" }, true],
+])("after %j, the form is dirty: %s", (edits, dirty) => {
+  const [schema, initial] = FORMS.expense;
+  expect(isDirty(initial, { ...initial, ...edits }, schema)).toBe(dirty);
 });

@@ -18,7 +18,12 @@ beforeEach(async () => {
   const install = await installWith();
   ({ file } = install);
   clock = fakeClock();
-  needs = { repository: install.repository, clock, hasher: fakeHasher() };
+  needs = {
+    repository: install.repository,
+    clock,
+    hasher: fakeHasher(),
+    logError() {},
+  };
   await needs.repository.write({ settings: await hashPin(needs.hasher, PIN) });
 });
 
@@ -103,3 +108,16 @@ it("stores an attempt before it hashes it", async () => {
   expect(await (await launch()).attempt(PIN)).toBe(false);
   expect(countWhileHashing).toBe(1);
 });
+
+it.each([0, 15, 31])(
+  "refuses a hash that differs only in byte %d",
+  async (index) => {
+    const { pbkdf2Sha256 } = needs.hasher;
+    needs.hasher.pbkdf2Sha256 = async (...input) => {
+      const hash = await pbkdf2Sha256(...input);
+      hash[index] ^= 1;
+      return hash;
+    };
+    expect(await (await launch()).attempt(PIN)).toBe(false);
+  },
+);

@@ -39,12 +39,12 @@ describe("reading an amount", () => {
   });
 
   it.each([
-    ["en-US", "1.234", "too-precise"],
-    ["de-DE", "1,234", "too-precise"],
+    ["en-US", "1.234", "thousands-or-decimals"],
+    ["de-DE", "1,234", "thousands-or-decimals"],
     ["en-US", "0,500", "too-precise"],
     ["en-US", "1234,567", "too-precise"],
     ["en-US", "1,234.567", "too-precise"],
-    ["fr-FR", "1.234", "too-precise"],
+    ["fr-FR", "1.234", "thousands-or-decimals"],
     ["en-US", "100000000", "too-large"],
     ["en-US", "9".repeat(400), "too-large"],
     ["en-US", "-5", "negative"],

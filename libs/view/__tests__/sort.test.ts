@@ -1,7 +1,9 @@
 import * as fc from "fast-check";
 import { anyExpenses } from "@/test/arbitraries";
-import { anExpense, uuid } from "@/test/builders";
-import { createSorter } from "../sort";
+import { anExpense, EVENT_ID, uuid } from "@/test/builders";
+import { listAfter } from "../expense-list";
+import { sortExpenses } from "../sort";
+import { DEFAULT_VIEW } from "../view-prefs";
 
 const anySort = fc.record({
   sortField: fc.constantFrom("date", "name", "amount"),
@@ -17,7 +19,7 @@ it.each([
   const expenses = ordered.toReversed().map((name) => anExpense({ name }));
   expect(
     names(
-      createSorter(locale)(expenses, { sortField: "name", sortDir: "asc" }),
+      sortExpenses(expenses, { sortField: "name", sortDir: "asc" }, locale),
     ),
   ).toEqual(ordered);
 });
@@ -29,7 +31,7 @@ it("breaks ties by creation in the sort's direction, then by id", () => {
     anExpense({ name: "b", id: uuid(1), createdAt }),
     anExpense({ name: "a" }),
   ];
-  const sort = createSorter("en-US");
+  const sort = (rows, order) => sortExpenses(rows, order, "en-US");
   expect(
     names(sort(expenses, { sortField: "amount", sortDir: "asc" })),
   ).toEqual(["a", "b", "c"]);
@@ -50,7 +52,7 @@ it("puts the same rows in order", () => {
   };
   fc.assert(
     fc.property(anyExpenses, anySort, (expenses, sort) => {
-      const sorted = createSorter("en-US")(expenses, sort);
+      const sorted = sortExpenses(expenses, sort, "en-US");
       const rising = sort.sortDir === "asc" ? sorted : sorted.toReversed();
       expect(new Set(sorted)).toEqual(new Set(expenses));
       expect(rising).toEqual(rising.toSorted(compare[sort.sortField]));
@@ -61,8 +63,11 @@ it("puts the same rows in order", () => {
 it("gives the same order after changes as a fresh sort does", () => {
   fc.assert(
     fc.property(anyExpenses, anySort, (expenses, sort) => {
-      const remembering = createSorter("en-US");
-      remembering(expenses.slice(3), sort);
+      const view = { ...DEFAULT_VIEW, ...sort };
+      const list = {
+        view,
+        expenses: sortExpenses(expenses.slice(3), sort, "en-US"),
+      };
       const changed = expenses
         .slice(0, -1)
         .map((expense, index) =>
@@ -70,8 +75,12 @@ it("gives the same order after changes as a fresh sort does", () => {
             ? { ...expense, name: "Edited", amountMinor: 1 }
             : expense,
         );
-      expect(remembering(changed, sort)).toEqual(
-        createSorter("en-US")(changed, sort),
+      const changes = {
+        remove: { expenses: expenses.slice(-1).map(({ id }) => id) },
+        put: { expenses: changed.slice(0, 5) },
+      };
+      expect(listAfter(EVENT_ID, list, changes, "en-US").expenses).toEqual(
+        sortExpenses(changed, sort, "en-US"),
       );
     }),
   );

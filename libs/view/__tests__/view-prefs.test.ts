@@ -32,11 +32,7 @@ it("keeps preferences per event, and never past their subject", async () => {
   await writeViewPrefs(store, "a", chosen);
   await writeViewPrefs(store, "b", chosen);
 
-  await pruneViewPrefs(store, { remove: { categories: ["x"] } });
-  expect(await readViewPrefs(store, "b")).toEqual({
-    ...chosen,
-    filter: { ...NO_FILTER, categoryIds: ["y"] },
-  });
+  expect(await readViewPrefs(store, "b")).toEqual(chosen);
 
   await pruneViewPrefs(store, { remove: { events: ["a"] } });
   expect(await store.getAllKeys()).toEqual(["other", "viewprefs:b"]);

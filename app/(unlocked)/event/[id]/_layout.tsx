@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { EventHeader } from "@/components/event-detail/event-header";
 import { EventTabs } from "@/components/event-detail/event-tabs";
+import { NotFound } from "@/components/screen/not-found";
+import { Screen } from "@/components/screen/screen";
 import { FloatingButton } from "@/components/ui/button";
-import { NotFound } from "@/components/ui/not-found";
-import { Screen } from "@/components/ui/screen";
 import { useEvent } from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
 
@@ -13,7 +13,7 @@ export default function EventLayout(): ReactNode {
   if (!event) return <NotFound what="Event" />;
 
   return (
-    <Screen>
+    <Screen hasFloatingButton>
       <EventHeader event={event} />
       <FloatingButton
         label="Add expense"

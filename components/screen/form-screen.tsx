@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { Confirmation } from "@/components/overlays/confirmation";
+import { TextButton } from "@/components/ui/button";
+import type { Form } from "@/hooks/forms/use-form";
+import { ModalBody } from "./modal-body";
+import { ModalScreen } from "./modal-screen";
+
+type Props<Input, Fields> = {
+  form: Form<Input, Fields>;
+  /** The form closes once this has succeeded. */
+  onSave(fields: Fields): Promise<unknown> | void;
+  saveLabel?: string;
+  /** These take the places of Cancel and Save. */
+  left?: ReactNode;
+  right?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A form under the Cancel, title and Save header. */
+export function FormScreen<Input, Fields>({
+  form,
+  onSave,
+  saveLabel = "Save",
+  left,
+  right,
+  footer,
+  children,
+}: Props<Input, Fields>): ReactNode {
+  return (
+    <ModalScreen
+      title={form.title}
+      busy={form.busy}
+      failure={form.failure}
+      left={left ?? <TextButton label="Cancel" onPress={form.cancel} />}
+      right={
+        right ?? (
+          <TextButton
+            bold
+            label={saveLabel}
+            onPress={() => form.submitAndLeave(onSave)}
+          />
+        )
+      }
+      footer={footer}
+    >
+      <ModalBody>{children}</ModalBody>
+      {form.interrupted && (
+        <Confirmation
+          title="Discard your changes?"
+          message="What you entered has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={form.interrupted.discard}
+          onCancel={form.interrupted.stay}
+        />
+      )}
+    </ModalScreen>
+  );
+}

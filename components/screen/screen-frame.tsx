@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { OverlayHost } from "@/components/overlays/overlay-host";
+import { TapShield, useScreenChange } from "@/components/ui/tap-shield";
+import { usePalette } from "@/components/ui/theme";
+import type { Tone } from "@/components/ui/tokens";
+
+/** What every screen stands in: its colour, its overlays, and its shield against a double tap. */
+export function ScreenFrame({
+  ground,
+  children,
+}: {
+  ground: Tone;
+  children: ReactNode;
+}): ReactNode {
+  useScreenChange();
+  return (
+    <View
+      role="main"
+      style={[styles.frame, { backgroundColor: usePalette()[ground] }]}
+    >
+      <OverlayHost>{children}</OverlayHost>
+      <TapShield />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });

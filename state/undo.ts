@@ -1,0 +1,36 @@
+import { atom } from "jotai";
+import { toggled } from "@/libs/collections";
+import { explain } from "@/libs/errors";
+import type { Changes } from "@/libs/repository";
+import type { Store } from "./store";
+
+export type UndoOffer = { message: string; undo(): Promise<void> | void };
+
+/** The last is on offer. Taking it uncovers the one before, so each of several quick deletions can be undone. */
+export const undoOffersAtom = atom<UndoOffer[]>([]);
+
+export function offerUndo(store: Store, offer: UndoOffer): void {
+  store.set(undoOffersAtom, (offers) => [...offers, offer]);
+}
+
+export async function takeUndo(store: Store, offer: UndoOffer): Promise<void> {
+  const offers = store.get(undoOffersAtom);
+  if (!offers.includes(offer)) return;
+  store.set(undoOffersAtom, toggled(offers, offer));
+  try {
+    await offer.undo();
+  } catch (error) {
+    // It may hold a record's last copy, so the offer stands.
+    offerUndo(store, { ...offer, message: explain(error).title });
+    throw error;
+  }
+}
+
+export function endUndo(store: Store): void {
+  store.set(undoOffersAtom, []);
+}
+
+/** An Undo would have no event to put its expense back in. */
+export function pruneUndo(store: Store, { clear, remove }: Changes): void {
+  if (clear || remove?.events?.length) endUndo(store);
+}
