@@ -1,19 +1,30 @@
-import { and, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import { BATCH_SIZE } from "@/libs/progress";
 import type { Records } from "@/libs/records";
-import type { RecordKind } from "@/libs/repository";
+import { assertCount, RECORD_KINDS, type RecordKind } from "@/libs/repository";
 import type { Orm } from "./connection";
 import { RECORD_TABLES } from "./tables";
 
 // Rows cross to and from SQLite as one JSON text per batch. That is several times
 // quicker than a crossing per value, and no batch can exceed the limit on variables.
 
-type RecordTable = (typeof RECORD_TABLES)[RecordKind];
+type Row = Record<string, unknown>;
 
 const COMMA = sql`, `;
 
+/** Turns what SQLite holds into what the table declares, as Drizzle's own queries do. */
+function decodeRows(table: SQLiteTable, rows: Row[]): void {
+  for (const [key, column] of Object.entries(getTableColumns(table))) {
+    if (["string", "number"].includes(column.dataType)) continue;
+    for (const row of rows) {
+      if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
+    }
+  }
+}
+
 /** Whole records, in the order that they were added. */
-export async function selectRows<Table extends RecordTable>(
+export async function selectRows<Table extends SQLiteTable>(
   orm: Orm,
   table: Table,
   condition?: SQL,
@@ -34,49 +45,80 @@ export async function selectRows<Table extends RecordTable>(
         WHERE ${and(condition, unread)} ORDER BY rowid LIMIT ${BATCH_SIZE}
       ) AS ${table}`);
     const batch: Table["$inferSelect"][] = JSON.parse(json);
+    decodeRows(table, batch);
     rows.push(...batch);
     if (batch.length < BATCH_SIZE) return rows;
     unread = sql`rowid > CAST(${lastRowId} AS INTEGER)`;
   }
 }
 
-export async function selectRecords(orm: Orm): Promise<Records> {
+/** Every record, or one event's with all of the categories. */
+export async function selectRecords(
+  orm: Orm,
+  eventId?: string,
+): Promise<Records> {
+  const { categories, events, expenses, deletions, categoryBudgets } =
+    RECORD_TABLES;
+  const own = (column: SQLiteColumn): SQL | undefined =>
+    eventId === undefined ? undefined : eq(column, eventId);
   return {
-    categories: await selectRows(orm, RECORD_TABLES.categories),
-    events: await selectRows(orm, RECORD_TABLES.events),
-    expenses: await selectRows(orm, RECORD_TABLES.expenses),
-    deletions: await selectRows(orm, RECORD_TABLES.deletions),
+    categories: await selectRows(orm, categories),
+    events: await selectRows(orm, events, own(events.id)),
+    expenses: await selectRows(orm, expenses, own(expenses.eventId)),
+    deletions: await selectRows(orm, deletions, own(deletions.eventId)),
+    categoryBudgets: await selectRows(
+      orm,
+      categoryBudgets,
+      own(categoryBudgets.eventId),
+    ),
   };
+}
+
+export async function assertCounts(orm: Orm): Promise<void> {
+  for (const kind of RECORD_KINDS) {
+    assertCount(kind, await orm.$count(RECORD_TABLES[kind]));
+  }
 }
 
 /** Updates in place, because `INSERT OR REPLACE` on an event would cascade to its expenses. */
 export async function upsertRows(
   orm: Orm,
-  table: RecordTable,
-  rows: Record<string, unknown>[],
+  table: SQLiteTable,
+  rows: Row[],
 ): Promise<void> {
-  const keys = Object.keys(getTableColumns(table));
-  const names = keys.map((key) => sql.identifier(key));
-  const values = keys.map((_, index) => sql.raw(`value ->> ${index}`));
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([key]) => sql.identifier(key));
+  const values = columns.map((_, index) => sql.raw(`value ->> ${index}`));
   const updates = names
     .filter(({ value }) => value !== "id")
     .map((name) => sql`${name} = excluded.${name}`);
-  const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
+  const json = JSON.stringify(
+    rows.map((row) =>
+      columns.map(([key, column]) =>
+        row[key] === null ? null : column.mapToDriverValue(row[key]),
+      ),
+    ),
+  );
 
   await orm.run(sql`
     INSERT INTO ${table} (${sql.join(names, COMMA)})
     SELECT ${sql.join(values, COMMA)} FROM json_each(${json}) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${sql.join(updates, COMMA)}`);
+    ON CONFLICT DO UPDATE SET ${sql.join(updates, COMMA)}`);
 }
 
 export async function deleteRows(
   orm: Orm,
-  table: RecordTable,
-  ids: string[],
+  kind: RecordKind,
+  keys: string[],
 ): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  const key =
+    "id" in table
+      ? table.id
+      : sql`${table.eventId} || ' ' || ${table.categoryId}`;
   await orm
     .delete(table)
     .where(
-      sql`${table.id} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`,
+      sql`${key} IN (SELECT value FROM json_each(${JSON.stringify(keys)}))`,
     );
 }

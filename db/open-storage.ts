@@ -2,11 +2,10 @@ import { AppError, failAs } from "@/libs/errors";
 import type { OpenStorage, Storage } from "@/libs/ports";
 import { NO_PIN, SCHEMA_VERSION } from "@/libs/records";
 import type { Changes } from "@/libs/repository";
-import { applyChanges } from "./apply-changes";
+import { assertCounts } from "./bulk";
 import {
   createQueue,
   ormOn,
-  transact,
   withCopy,
   type Connection,
   type SqliteEngine,
@@ -30,20 +29,18 @@ async function prepare(connection: Connection, seed: Changes): Promise<void> {
 
   const version = await versionOf(connection);
   if (version > SCHEMA_VERSION) throw new AppError("data-too-new");
-  if (version < SCHEMA_VERSION) {
-    await transact(connection, async () => {
-      await migrate(connection, version);
-      if (version === 0) await applyChanges(ormOn(connection), seed);
-    });
+  if (version === 0) await migrate(connection, version, seed);
+  else if (version < SCHEMA_VERSION) {
+    await migrate(connection, version).catch(failAs("upgrade-failed"));
   }
-  // Only now, so that a migration can rebuild a table without cascading.
   await connection.query("PRAGMA foreign_keys = ON");
   // Still the rollback journal, without making and deleting a file for each write.
   // After the version check, because leaving WAL mode rewrites the file.
   await connection.query("PRAGMA journal_mode = TRUNCATE");
 }
 
-async function withoutSecrets(copy: Connection): Promise<Uint8Array> {
+async function exportable(copy: Connection): Promise<Uint8Array> {
+  await assertCounts(ormOn(copy));
   await ormOn(copy).update(settings).set(NO_PIN);
   await copy.query("VACUUM");
   return copy.serialize();
@@ -66,7 +63,7 @@ async function open(engine: SqliteEngine, seed: Changes): Promise<Storage> {
         withCopy(
           engine,
           await enqueue(() => connection.serialize()),
-          withoutSecrets,
+          exportable,
         ),
       readCopy: (bytes) => readCopy(engine, bytes),
     },

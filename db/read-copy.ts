@@ -1,9 +1,10 @@
 import { getTableName } from "drizzle-orm";
 import { assertBackupVersion, FORMAT_TAG } from "@/libs/backup/format";
+import { canHold } from "@/libs/backup/upgrade";
 import { AppError, failAs } from "@/libs/errors";
 import { SCHEMA_VERSION } from "@/libs/records";
-import { assertExpenseCount } from "@/libs/repository";
-import { selectRecords } from "./bulk";
+import { RECORD_KINDS } from "@/libs/repository";
+import { assertCounts, selectRecords } from "./bulk";
 import {
   ormOn,
   withCopy,
@@ -11,7 +12,7 @@ import {
   type SqliteEngine,
 } from "./connection";
 import { migrate, versionOf } from "./migrate";
-import { expenses, RECORD_TABLES, settings } from "./tables";
+import { settings } from "./tables";
 
 /** Offsets into a SQLite file: https://sqlite.org/fileformat.html#the_database_header */
 const HEADER = {
@@ -49,7 +50,7 @@ async function assertPlainTables(copy: Connection): Promise<void> {
   if (active.length > 0 || (await computed()).length > 0) {
     throw new AppError("not-a-backup", {
       detail:
-        "It holds a trigger, a view or a computed table, which Bunting never writes.",
+        "Another program has added instructions to it, which Bunting will not run.",
     });
   }
 }
@@ -76,18 +77,19 @@ async function readContents(copy: Connection): Promise<unknown> {
     throw new AppError("backup-damaged", { detail: CORRUPT });
   }
 
-  const missing = Object.values(RECORD_TABLES)
-    .map(getTableName)
-    .find((name) => !tables.includes(name));
-  if (version < SCHEMA_VERSION) await migrate(copy, version);
-  else if (missing) {
+  if (
+    RECORD_KINDS.some(
+      (kind) => canHold(version, kind) && !tables.includes(kind),
+    )
+  ) {
     throw new AppError("not-a-backup", {
-      detail: `It has no table of ${missing}.`,
+      detail: "It lacks one of the lists that every backup has.",
     });
   }
+  if (version < SCHEMA_VERSION) await migrate(copy, version);
 
   const orm = ormOn(copy);
-  assertExpenseCount(await orm.$count(expenses));
+  await assertCounts(orm);
   const [stored] = await orm
     .select({ currencySymbol: settings.currencySymbol })
     .from(settings);

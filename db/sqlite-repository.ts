@@ -1,15 +1,33 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import { failAs, rootCause } from "@/libs/errors";
-import type { Repository } from "@/libs/repository";
+import type { Instant } from "@/libs/instants";
+import type { ChangeCount, Repository } from "@/libs/repository";
 import { applyChanges } from "./apply-changes";
 import { selectRecords, selectRows } from "./bulk";
-import { ormOn, transact, type Connection, type Queue } from "./connection";
+import {
+  ormOn,
+  transact,
+  type Connection,
+  type Orm,
+  type Queue,
+} from "./connection";
 import { selectOverview } from "./overview";
-import { expenses } from "./tables";
+import { deletions, expenses } from "./tables";
 
 function failWrite(error: unknown): never {
   const refused = /constraint failed/i.test(String(rootCause(error)));
   return failAs(refused ? "write-refused" : "write-failed")(error);
+}
+
+async function countChanges(orm: Orm, since: Instant): Promise<ChangeCount> {
+  const [[count, oldestAt] = [0, null]] = await orm.values<
+    [number, Instant | null]
+  >(sql`
+    SELECT count(*), min(stamp) FROM (
+      SELECT ${expenses.updatedAt} AS stamp FROM ${expenses}
+      UNION ALL SELECT ${deletions.deletedAt} FROM ${deletions}
+    ) WHERE stamp > ${since}`);
+  return { count, oldestAt };
 }
 
 export function createSqliteRepository(
@@ -19,7 +37,8 @@ export function createSqliteRepository(
   const orm = ormOn(connection);
   return {
     overview: () => enqueue(() => selectOverview(orm)),
-    records: () => enqueue(() => selectRecords(orm)),
+    records: (eventId) => enqueue(() => selectRecords(orm, eventId)),
+    changesSince: (instant) => enqueue(() => countChanges(orm, instant ?? "")),
     expensesOf: (eventId) =>
       enqueue(() => selectRows(orm, expenses, eq(expenses.eventId, eventId))),
     latestExpenses: (limit) =>

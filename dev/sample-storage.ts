@@ -1,7 +1,7 @@
 import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
-import { categoryFinder } from "@/libs/categories";
-import { stampsFor } from "@/libs/changes/stamps";
+import { categoryFinder } from "@/libs/categories/categories";
+import { newHistory } from "@/libs/changes/stamps";
 import { dayOf, shiftDay } from "@/libs/days";
 import { hashPin } from "@/libs/lock/pin-hash";
 import type { KeyValueStore } from "@/libs/ports";
@@ -19,15 +19,18 @@ function sampleRecords(categories: Category[], now: Date): Records {
     events: [],
     expenses: [],
     deletions: [],
+    categoryBudgets: [],
   };
   for (const { inDays, expenses, ...event } of SAMPLE_EVENTS) {
     const eventId = newId();
     const date = inDays === null ? null : shiftDay(dayOf(now), inDays);
     records.events.push({
       id: eventId,
+      currencySymbol: "$",
+      days: null,
       ...event,
       date,
-      ...stampsFor(undefined, subDays(now, 90)),
+      ...newHistory(subDays(now, 90)),
     });
 
     expenses.forEach(
@@ -40,10 +43,13 @@ function sampleRecords(categories: Category[], now: Date): Records {
           eventId,
           name,
           amountMinor,
+          kind: "expense",
+          paidMinor: null,
+          dueDate: null,
           categoryId,
           date: dayOf(logged),
           note,
-          ...stampsFor(undefined, logged),
+          ...newHistory(logged),
         });
       },
     );

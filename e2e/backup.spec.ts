@@ -1,5 +1,15 @@
+import { edited } from "@/libs/changes/stamps";
+import { aBackup, aCategory, anEvent, NOW, uuid } from "@/test/builders";
 import { altered, markedAsWal } from "@/test/sqlite";
-import { asFile, expect, PIN, storedBytes, test, TWO_EVENTS } from "./fixtures";
+import {
+  asFile,
+  expect,
+  expectRows,
+  PIN,
+  storedBytes,
+  test,
+  TWO_EVENTS,
+} from "./fixtures";
 
 const HASH_OR_SALT = /[\da-f]{32}/;
 
@@ -43,19 +53,19 @@ test("a .db file is checked before anything changes", async ({
       "File is not a backup from this app",
     ],
     [
-      await altered(buffer, "UPDATE settings SET schemaVersion = 2"),
+      await altered(buffer, "UPDATE settings SET schemaVersion = 3"),
       "Backup is from a newer version",
     ],
     [
       await altered(buffer, "CREATE VIEW all_events AS SELECT * FROM events"),
-      "a view",
+      "added instructions",
     ],
     [
       await altered(
         buffer,
         "PRAGMA ignore_check_constraints=ON; UPDATE expenses SET amountMinor = 0",
       ),
-      "(“Cake”), amountMinor",
+      "(“Cake”), amount",
     ],
   ]) {
     await pick(bytes);
@@ -70,23 +80,70 @@ test("a .db file is checked before anything changes", async ({
   await expect(app.item("Garden wedding")).toContainText("$390.00");
 });
 
-test("a merge across currencies waits for a symbol, and Cancel leaves nothing behind", async ({
+test("a merge shows each event in its own currency, leaves one out, and can be undone", async ({
   planned: app,
 }) => {
-  const euros = asFile({ ...TWO_EVENTS, currencySymbol: "€" });
+  const [wedding] = TWO_EVENTS.events;
+  const file = asFile({
+    ...TWO_EVENTS,
+    events: [
+      edited(wedding, { budgetMinor: 5000_00 }, NOW),
+      anEvent({ id: uuid(3), name: "Paris", currencySymbol: "€" }),
+      anEvent({ id: uuid(4), name: "Private" }),
+    ],
+    expenses: [],
+  });
   await app.tap("Settings");
-  await app.pickFile(euros);
+  await app.pickFile(file);
   await app.tap("Cancel", "Back");
-  await expect(app.item("Garden wedding")).toContainText("$390.00");
   await expect(app.button("Resume")).toBeHidden();
 
   await app.tap("Settings");
-  await app.pickFile(euros);
-  await expect(app.radio("Merge")).toBeChecked();
-  await expect(app.button("Confirm import")).toBeDisabled();
-  await app.radio("Use €").click();
+  await app.pickFile(file);
+  for (const text of [
+    "Remaining $390.00 → $4,390.00",
+    "$1,000.00 → $5,000.00",
+    "New · Remaining €1,000.00",
+  ]) {
+    await expect(app.text(text)).toBeVisible();
+  }
+  await app.checkbox("Private").click();
   await app.tap("Confirm import", "Back");
-  await expect(app.item("Garden wedding")).toContainText("€390.00");
+  const cards = app.button(/, Spent /);
+  await expect(cards).toContainText([
+    "$4,390.00",
+    "Over by $20.00",
+    "€1,000.00",
+  ]);
+  await expect(cards).toHaveCount(3);
+  await app.tap("Undo");
+  await expect(cards).toContainText(["$390.00 remaining", "Over by $20.00"]);
+  await expect(cards).toHaveCount(2);
+});
+
+test("a new phone imports from its empty list, and ends up the same as the old", async ({
+  app,
+}) => {
+  await app.pickFile(asFile([]));
+  await expect(app.alert).toContainText("File is not a backup from this app");
+  await app.pickFile(asFile(aBackup({ categories: [aCategory()] })));
+  await expect(app.radio("Replace all data")).toBeChecked();
+  await app.tap("Confirm import", "Settings", "Categories");
+  await expect(app.button(/ expenses$/)).toHaveAccessibleName(/^Music/);
+});
+
+test("deleting an event can be undone, with its expenses and its sort", async ({
+  wedding: app,
+}) => {
+  await app.sortBy("Name, Z to A");
+  await app.tap(
+    "Edit event",
+    "Delete event",
+    "Delete",
+    "Undo",
+    /^Garden wedding/,
+  );
+  await expectRows(app, "Hall", "Flowers", "Cake");
 });
 
 test("Erase leaves no trace in the database file or the preferences", async ({

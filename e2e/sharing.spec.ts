@@ -39,12 +39,12 @@ test("two phones add, edit and delete, swap files, and agree", async ({
   await theirs.tap("Save");
 
   for (const [app, file, preview] of [
-    [mine, await send(theirs), /\$780\.00 → \$840\.00.*Flowers/],
     [
-      theirs,
-      myFile,
-      /\$670\.00 → \$840\.00.*Cake.*Flowers|\$670\.00 → \$840\.00.*Flowers.*Cake/,
+      mine,
+      await send(theirs),
+      /\$220\.00 → \$160\.00.*\$500\.00 → \$550\.00.*Flowers/,
     ],
+    [theirs, myFile, /\$330\.00 → \$160\.00.*Flowers.*Cake.*Band/],
   ]) {
     await app.tap("Back");
     await receive(app, file, () =>
@@ -62,7 +62,7 @@ test("Keep recovers an expense that was deleted by mistake", async ({
   await app.tap(/^Cake/, "Delete expense", /^Hall/, "Delete expense", "Back");
   await receive(app, asFile(TWO_EVENTS), async () => {
     await app.checkbox("Keep Hall").click();
-    await expect(app.text("$80.00 → $580.00")).toBeVisible();
+    await expect(app.text("Remaining $920.00 → $420.00")).toBeVisible();
   });
   await expectRows(app, "Hall", "Flowers");
 });

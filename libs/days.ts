@@ -35,7 +35,9 @@ export type DayNames = {
   /** "Jun 12, 2027" */
   plain(day: Day): string;
 
-  /** "Today", "Yesterday", "Jun 12" within this year, or else the plain name. */
+  /** "Jun 12" within this year, or else the plain name. */
+  short(day: Day, today: Day): string;
+  /** "Today", "Yesterday", or else the short name. */
   brief(day: Day, today: Day): string;
 };
 
@@ -56,15 +58,16 @@ export function createDayNames(localeTag: string): DayNames {
   const plain = naming({ year: "numeric" });
   const withinYear = naming({});
 
+  const short = (day: Day, today: Day): string =>
+    day.slice(0, 4) === today.slice(0, 4) ? withinYear(day) : plain(day);
+
   return {
     plain,
+    short,
 
     brief(day, today) {
       if (day === today) return "Today";
-      if (day === shiftDay(today, -1)) return "Yesterday";
-      return day.slice(0, 4) === today.slice(0, 4)
-        ? withinYear(day)
-        : plain(day);
+      return day === shiftDay(today, -1) ? "Yesterday" : short(day, today);
     },
   };
 }

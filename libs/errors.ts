@@ -1,5 +1,4 @@
-import { MAX_EXPENSES, MAX_FILE_MEGABYTES } from "./limits";
-import { counted } from "./text/words";
+import { MAX_FILE_MEGABYTES } from "./limits";
 
 export type Explanation = { title: string; detail?: string };
 
@@ -8,6 +7,10 @@ const WORDING = {
     title: "Bunting could not open its data",
     detail:
       "Nothing was changed. Free some storage or restart the device, then try again.",
+  },
+  "upgrade-failed": {
+    title: "Bunting could not upgrade its data",
+    detail: "Nothing was changed. Free some storage, then try again.",
   },
   "data-too-new": {
     title: "Your data is from a newer version",
@@ -19,8 +22,8 @@ const WORDING = {
     detail:
       "Something that it belongs to has been changed or deleted. Nothing was saved.",
   },
-  "too-many-expenses": {
-    title: `Bunting holds up to ${counted(MAX_EXPENSES, "expense")}`,
+  "too-many": {
+    title: "That is more than Bunting holds",
     detail: "This would go past that limit, so nothing was changed.",
   },
   "file-too-large": {
@@ -39,7 +42,7 @@ const WORDING = {
     detail: "Update Bunting, then import it again.",
   },
   "backup-damaged": { title: "Backup is damaged" },
-  "bad-record": { title: "Backup has a record that is not valid" },
+  "bad-record": { title: "Backup has an entry that is not valid" },
   "share-failed": {
     title: "Could not share the file",
     detail: "Device storage may be full. Free some space and try again.",
@@ -55,11 +58,19 @@ export class AppError extends Error {
 
   constructor(
     problem: Problem,
-    { detail, cause }: { detail?: string; cause?: unknown } = {},
+    {
+      title = WORDING[problem].title,
+      detail,
+      cause,
+    }: Partial<Explanation> & { cause?: unknown } = {},
   ) {
-    super(WORDING[problem].title, { cause });
+    super(title, { cause });
     this.problem = problem;
-    this.explanation = { ...WORDING[problem], ...(detail && { detail }) };
+    this.explanation = {
+      ...WORDING[problem],
+      title,
+      ...(detail && { detail }),
+    };
   }
 }
 

@@ -11,3 +11,8 @@ export function stampAfter(last: Instant, now: Date): Instant {
   const next = Math.max(now.getTime(), Date.parse(last) + 1);
   return new Date(Math.min(next, LAST_MILLISECOND)).toISOString();
 }
+
+/** Of none, the empty text, which comes before every instant. */
+export function latest(instants: readonly Instant[]): Instant {
+  return instants.reduce((a, b) => (b > a ? b : a), "");
+}

@@ -1,5 +1,12 @@
 export const MAX_AMOUNT_MINOR = 99_999_999_99;
-export const MAX_EXPENSES = 50_000;
+export const MAX_EVENT_DAYS = 366;
+export const MAX_RECORDS = {
+  categories: 2_000,
+  events: 10_000,
+  expenses: 50_000,
+  deletions: 500_000,
+  categoryBudgets: Infinity,
+};
 export const MAX_FILE_MEGABYTES = 150;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
 

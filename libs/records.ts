@@ -1,12 +1,23 @@
 import * as z from "zod";
+import { CATEGORY_ICONS } from "./categories/icons";
 import type { Instant } from "./instants";
-import { MAX_AMOUNT_MINOR, MAX_LENGTH } from "./limits";
-import { fitsLength } from "./text/characters";
+import { MAX_EVENT_DAYS, MAX_LENGTH } from "./limits";
 import { foldCase } from "./text/fold";
+import {
+  currencySymbolSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  minorUnitsSchema,
+  nameSchema,
+  noteSchema,
+  textSchema,
+} from "./values";
 
 // Forms and imports share these schemas, so whatever the app saves it can import.
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
+export const EXPENSE_KINDS = ["expense", "refund"] as const;
 export const EVENT_TYPES = [
   "wedding",
   "trip",
@@ -22,85 +33,69 @@ export const UNCATEGORISED = {
 
 export const RESERVED_NAME = "That name is kept for expenses with no category";
 
-// With the u flag, the surrogate range matches only a half that stands alone.
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
-const CANONICAL_INSTANT = /^\d{4}-.{14}\.\d{3}Z$/;
+// No rule ties two fields together, so any mix of two valid records is valid.
 
-function text(max: number): z.ZodString {
-  return z
-    .string("Must be text")
-    .trim()
-    .refine((value) => fitsLength(value, max), `Use ${max} characters or fewer`)
-    .refine(
-      (value) => !UNSTORABLE.test(value),
-      "Remove the character that cannot be saved",
-    );
-}
-
-function minorUnits(least: number, tooSmall: string): z.ZodInt {
-  return z
-    .int("Must be a whole number of cents")
-    .min(least, tooSmall)
-    .max(MAX_AMOUNT_MINOR, "Is above the maximum");
-}
-
-const id = z.guid("Must be a UUID").toLowerCase();
-const day = z.iso.date("Must be a real date, written YYYY-MM-DD");
-const name = text(MAX_LENGTH.name).min(1, "Enter a name");
-
-export const noteSchema = text(MAX_LENGTH.note).transform(
-  (value) => value || null,
-);
-
-export const instantSchema = z
-  .string("Must be text")
-  // SQL tools write a space for the T, and some leave the colon out of the offset.
-  .overwrite((value) =>
-    value.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
-  )
-  .check(
-    z.iso.datetime({
-      offset: true,
-      abort: true,
-      error: "Must be an ISO date and time with a time zone",
-    }),
-  )
-  .overwrite((value) =>
-    CANONICAL_INSTANT.test(value) ? value : new Date(value).toISOString(),
-  )
-  .regex(CANONICAL_INSTANT, "Must be within the years 0000 to 9999");
-
-export const currencySymbolSchema = text(MAX_LENGTH.currencySymbol).refine(
-  (value) => !/\p{Nd}|^[\s.,'’+−-]+$/u.test(value),
-  "Use a sign or letters, so that it cannot be read as part of an amount",
-);
-
-export const eventSchema = z.object({
-  id,
-  name,
+const eventFields = z.object({
+  name: nameSchema,
   type: z.enum(EVENT_TYPES, `Must be one of ${EVENT_TYPES.join(", ")}`),
-  budgetMinor: minorUnits(0, "Cannot be negative"),
-  date: day.nullable().default(null),
+  budgetMinor: minorUnitsSchema(0),
+  currencySymbol: currencySymbolSchema,
+  date: daySchema.nullable().default(null),
+  days: z
+    .int("Must be a whole number")
+    .min(2, "Must be 2 or more")
+    .max(MAX_EVENT_DAYS, `Must be ${MAX_EVENT_DAYS} or fewer`)
+    .nullable()
+    .default(null),
   note: noteSchema.nullable().default(null),
+});
+
+const expenseFields = z.object({
+  name: nameSchema,
+  amountMinor: minorUnitsSchema(1),
+  kind: z
+    .enum(EXPENSE_KINDS, "Must be expense or refund")
+    .nullish()
+    .transform((kind) => kind ?? "expense"),
+  /** Null, or at least the amount, means paid in full. */
+  paidMinor: minorUnitsSchema(0).nullable().default(null),
+  dueDate: daySchema.nullable().default(null),
+  categoryId: idSchema.nullable().default(null),
+  date: daySchema,
+  note: noteSchema.nullable().default(null),
+});
+
+/** What a person can change. Each of these is stamped, and merges, on its own. */
+export type EventFields = z.output<typeof eventFields>;
+export type ExpenseFields = z.output<typeof expenseFields>;
+export const EVENT_FIELDS = eventFields.keyof().options;
+export const EXPENSE_FIELDS = expenseFields.keyof().options;
+
+const history = {
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  stamps: z
+    .record(z.string(), instantSchema, "Must give a time for each part")
+    .nullable()
+    .default(null),
+};
+
+export const eventSchema = z.object({
+  id: idSchema,
+  ...eventFields.shape,
+  ...history,
 });
 
 export const expenseSchema = z.object({
-  id,
-  eventId: id,
-  name,
-  amountMinor: minorUnits(1, "Must be above zero"),
-  categoryId: id.nullable().default(null),
-  date: day,
-  note: noteSchema.nullable().default(null),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
+  id: idSchema,
+  eventId: idSchema,
+  ...expenseFields.shape,
+  ...history,
 });
 
 export const categorySchema = z.object({
-  id,
-  name: text(MAX_LENGTH.categoryName)
+  id: idSchema,
+  name: textSchema(MAX_LENGTH.categoryName)
     .min(1, "Enter a name")
     .refine(
       (value) => foldCase(value) !== foldCase(UNCATEGORISED.name),
@@ -108,15 +103,24 @@ export const categorySchema = z.object({
     ),
   colour: z
     .string("Must be text")
-    .regex(/^#([\da-f]{3}){1,2}$/i, "Must be a hex colour"),
+    .regex(/^#([\da-f]{3}){1,2}$/i, "Must be written like #2F7DE1"),
+  icon: z.enum(CATEGORY_ICONS).nullable().catch(null),
   createdAt: instantSchema,
 });
 
 /** What is left of a deleted expense. `id` is the expense's. */
 export const deletionSchema = z.object({
-  id,
-  eventId: id,
+  id: idSchema,
+  eventId: idSchema,
   deletedAt: instantSchema,
+});
+
+/** An amount of 0 is a budget that was cleared, which a merge must be able to pass on. */
+export const categoryBudgetSchema = z.object({
+  eventId: idSchema,
+  categoryId: idSchema,
+  amountMinor: minorUnitsSchema(0),
+  updatedAt: instantSchema,
 });
 
 export type EventType = (typeof EVENT_TYPES)[number];
@@ -124,12 +128,14 @@ export type BudgetEvent = z.output<typeof eventSchema>;
 export type Expense = z.output<typeof expenseSchema>;
 export type Category = z.output<typeof categorySchema>;
 export type Deletion = z.output<typeof deletionSchema>;
+export type CategoryBudget = z.output<typeof categoryBudgetSchema>;
 
 export type Records = {
   categories: Category[];
   events: BudgetEvent[];
   expenses: Expense[];
   deletions: Deletion[];
+  categoryBudgets: CategoryBudget[];
 };
 
 export type LockSettings = {

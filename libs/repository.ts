@@ -1,14 +1,16 @@
 import { AppError } from "./errors";
 import type { Instant } from "./instants";
-import { MAX_EXPENSES } from "./limits";
+import { MAX_RECORDS } from "./limits";
 import type { OnProgress } from "./progress";
 import type {
   BudgetEvent,
   Category,
+  CategoryBudget,
   Expense,
   Records,
   Settings,
 } from "./records";
+import { formatCount } from "./text/words";
 
 /** Parents come before their children, which is the order to write them in. */
 export const RECORD_KINDS = [
@@ -16,6 +18,7 @@ export const RECORD_KINDS = [
   "events",
   "expenses",
   "deletions",
+  "categoryBudgets",
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
@@ -41,21 +44,31 @@ export type Overview = {
 export type Changes = {
   /** Removes every record. The settings stay. */
   clear?: boolean;
-  /** An event takes its expenses and deletions along. A category leaves its expenses uncategorised. */
+  /** By key. An event takes along all that is its own. A category takes its budgets, and leaves its expenses uncategorised. */
   remove?: Partial<Record<RecordKind, string[]>>;
-  /** Adds each record, or overwrites the one that has its id. */
+  /** Adds each record, or overwrites the one that has its key. */
   put?: Partial<Records>;
   settings?: Partial<Settings>;
 };
+
+export type ChangeCount = { count: number; oldestAt: Instant | null };
 
 export interface Repository {
   overview(): Promise<Overview>;
   expensesOf(eventId: string): Promise<Expense[]>;
   /** Of all events, the most recently changed first. */
   latestExpenses(limit: number): Promise<Expense[]>;
-  records(): Promise<Records>;
+  /** All of them, or one event's with every category. */
+  records(eventId?: string): Promise<Records>;
+  /** How many expenses have been added, edited or deleted after an instant, and when the first was. */
+  changesSince(instant: Instant | null): Promise<ChangeCount>;
   /** Applies all of the changes, or rejects with an `AppError` and applies none. */
   write(changes: Changes, onProgress?: OnProgress): Promise<void>;
+}
+
+/** What tells a record from the others of its kind. */
+export function keyOf(record: { id: string } | CategoryBudget): string {
+  return "id" in record ? record.id : `${record.eventId} ${record.categoryId}`;
 }
 
 /** Whether a write removes this record by name, or along with all the others. */
@@ -76,6 +89,21 @@ export function countRecords(
   );
 }
 
-export function assertExpenseCount(count: number): void {
-  if (count > MAX_EXPENSES) throw new AppError("too-many-expenses");
+export function changesRecords({
+  clear,
+  remove = {},
+  put = {},
+}: Changes): boolean {
+  return Boolean(clear) || countRecords(remove) + countRecords(put) > 0;
+}
+
+export function tooMany(kind: RecordKind): AppError {
+  const noun = kind === "deletions" ? "notes of deleted expenses" : kind;
+  return new AppError("too-many", {
+    title: `Bunting holds up to ${formatCount(MAX_RECORDS[kind])} ${noun}`,
+  });
+}
+
+export function assertCount(kind: RecordKind, count: number): void {
+  if (count > MAX_RECORDS[kind]) throw tooMany(kind);
 }

@@ -1,7 +1,9 @@
 import { notifyManager, QueryCache, QueryClient } from "@tanstack/react-query";
+import { readExportLog, type ExportLog } from "@/libs/backup/export-log";
+import type { Instant } from "@/libs/instants";
 import type { LogError } from "@/libs/ports";
 import type { Expense, Records } from "@/libs/records";
-import type { Overview } from "@/libs/repository";
+import type { ChangeCount, Overview } from "@/libs/repository";
 import type { EventExpenses } from "@/libs/view/expense-list";
 import { sortExpenses } from "@/libs/view/sort";
 import { readViewPrefs } from "@/libs/view/view-prefs";
@@ -84,5 +86,24 @@ export function recordsQuery({ repository }: Sources): Query<Records> {
     queryFn: () => repository.records(),
     structuralSharing: false,
     gcTime: 30_000,
+  };
+}
+
+export function exportLogQuery({ preferences }: Sources): Query<ExportLog> {
+  return {
+    queryKey: ["export-log"],
+    queryFn: () => readExportLog(preferences),
+  };
+}
+
+export const CHANGE_COUNTS = ["change-counts"] as const;
+
+export function changesSinceQuery(
+  { repository }: Sources,
+  instant: Instant | null,
+): Query<ChangeCount> {
+  return {
+    queryKey: [...CHANGE_COUNTS, instant ?? ""],
+    queryFn: () => repository.changesSince(instant),
   };
 }

@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Changes } from "@/libs/repository";
 import { listAfter, type EventExpenses } from "@/libs/view/expense-list";
 import {
+  CHANGE_COUNTS,
   EXPENSE_LISTS,
   overviewQuery,
   recordsQuery,
@@ -19,6 +20,9 @@ export async function refreshCache(
     queryKey: recordsQuery(sources).queryKey,
     type: "inactive",
   });
+
+  // Counted again only when the reminder is next in view.
+  void cache.invalidateQueries({ queryKey: CHANGE_COUNTS });
 
   const { queryKey, queryFn: readOverview } = overviewQuery(sources);
   try {

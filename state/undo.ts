@@ -1,13 +1,16 @@
 import { atom } from "jotai";
 import { toggled } from "@/libs/collections";
 import { explain } from "@/libs/errors";
-import type { Changes } from "@/libs/repository";
+import { changesRecords, type Changes } from "@/libs/repository";
 import type { Store } from "./store";
 
 export type UndoOffer = { message: string; undo(): Promise<void> | void };
 
 /** The last is on offer. Taking it uncovers the one before, so each of several quick deletions can be undone. */
 export const undoOffersAtom = atom<UndoOffer[]>([]);
+
+/** The last import's Undo, which outlasts its toast until the records next change. */
+export const importUndoAtom = atom<Pick<UndoOffer, "undo"> | null>(null);
 
 export function offerUndo(store: Store, offer: UndoOffer): void {
   store.set(undoOffersAtom, (offers) => [...offers, offer]);
@@ -30,7 +33,9 @@ export function endUndo(store: Store): void {
   store.set(undoOffersAtom, []);
 }
 
-/** An Undo would have no event to put its expense back in. */
-export function pruneUndo(store: Store, { clear, remove }: Changes): void {
-  if (clear || remove?.events?.length) endUndo(store);
+/** Withdraws the offers that a write has overtaken. */
+export function pruneUndo(store: Store, changes: Changes): void {
+  if (changesRecords(changes)) store.set(importUndoAtom, null);
+  // An expense would have no event to go back to.
+  if (changes.clear || changes.remove?.events?.length) endUndo(store);
 }

@@ -28,6 +28,10 @@ const dated = {
   note: fc.option(text(500)),
   createdAt: instant,
   updatedAt: instant,
+  stamps: fc.option(
+    instant.map((note) => ({ note })),
+    { freq: 2 },
+  ),
 };
 const record = (fields) => fc.record(fields, { noNullPrototype: true });
 
@@ -38,6 +42,9 @@ export const anyExpenses = fc.uniqueArray(
     eventId: fc.constant(EVENT_ID),
     date: day,
     amountMinor: fc.oneof(anyAmount, fc.constant(500)),
+    kind: fc.constantFrom("expense", "expense", "refund"),
+    paidMinor: fc.oneof(fc.constantFrom(null, 0, 200, 500), anyAmount),
+    dueDate: fc.option(day, { freq: 2 }),
     categoryId: fc.constantFrom(
       null,
       ...CATEGORIES.map((category) => category.id),
@@ -54,10 +61,21 @@ export const anyRecords = record({
       id: fc.constant(EVENT_ID),
       type: fc.constantFrom(...EVENT_TYPES),
       budgetMinor: fc.oneof(anyAmount, fc.constant(0)),
+      currencySymbol: fc.constantFrom("$", "¥", "CHF", ""),
       date: fc.option(day),
+      days: fc.option(fc.integer({ min: 2, max: 366 })),
     }),
   ),
   expenses: anyExpenses,
+  categoryBudgets: fc.uniqueArray(
+    record({
+      eventId: fc.constant(EVENT_ID),
+      categoryId: fc.constantFrom(...CATEGORIES.map((category) => category.id)),
+      amountMinor: fc.oneof(anyAmount, fc.constant(0)),
+      updatedAt: instant,
+    }),
+    { selector: (budget) => budget.categoryId },
+  ),
   deletions: fc.array(
     record({
       id: fc.constant(uuid(9)),

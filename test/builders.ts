@@ -10,14 +10,16 @@ let lastId = 1000;
 export const nextId = () => uuid(++lastId);
 
 export const EVENT_ID = uuid(1);
-const stamps = { createdAt: EARLIER, updatedAt: EARLIER };
+const stamps = { createdAt: EARLIER, updatedAt: EARLIER, stamps: null };
 
 export const anEvent = (fields = {}) => ({
   id: EVENT_ID,
   name: "Garden wedding",
   type: "wedding",
   budgetMinor: 1000_00,
+  currencySymbol: "$",
   date: null,
+  days: null,
   note: null,
   ...stamps,
   ...fields,
@@ -28,6 +30,9 @@ export const anExpense = (fields = {}) => ({
   eventId: EVENT_ID,
   name: "Cake",
   amountMinor: 30_00,
+  kind: "expense",
+  paidMinor: null,
+  dueDate: null,
   categoryId: null,
   date: "2027-01-02",
   note: null,
@@ -39,6 +44,7 @@ export const aCategory = (fields = {}) => ({
   id: nextId(),
   name: "Music",
   colour: "#2F7DE1",
+  icon: null,
   createdAt: EARLIER,
   ...fields,
 });
@@ -50,18 +56,27 @@ export const aDeletion = (fields = {}) => ({
   ...fields,
 });
 
+export const aBudget = (category, fields = {}) => ({
+  eventId: EVENT_ID,
+  categoryId: category.id,
+  amountMinor: 200_00,
+  updatedAt: EARLIER,
+  ...fields,
+});
+
 export const someRecords = (lists = {}) => ({
   categories: [],
   events: [anEvent()],
   expenses: [],
   deletions: [],
+  categoryBudgets: [],
   ...lists,
 });
 
 /** The contents of a JSON backup. */
 export const aBackup = (fields = {}) => ({
   format: "event-budget-backup",
-  schemaVersion: 1,
+  schemaVersion: 2,
   exportedAt: NOW.toISOString(),
   currencySymbol: "$",
   ...someRecords(),

@@ -40,7 +40,9 @@ export function drive(page) {
     text: (words) =>
       page.getByText(words, { exact: true }).filter({ visible: true }),
     summary: role("region")("Summary"),
-    rows: button(/^[^,]+, \D{0,4}[\d.,]+[.,]\d\d, (?![\d.,]+%)/),
+    rows: button(
+      /^(?!To pay)[^,]+(, [a-z ]+)?, −?\D{0,4}[\d.,]*\d, (?!<?[\d.,]+%)/,
+    ),
     alert: page.getByRole("alert"),
 
     /** From the top down. A virtualised list reuses rows, so their order in the page says nothing. */

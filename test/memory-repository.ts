@@ -3,8 +3,9 @@ import { AppError } from "@/libs/errors";
 import { sumOf } from "@/libs/money/totals";
 import { DEFAULT_SETTINGS } from "@/libs/records";
 import {
-  assertExpenseCount,
+  assertCount,
   countRecords,
+  keyOf,
   RECORD_KINDS,
   type Repository,
 } from "@/libs/repository";
@@ -15,8 +16,9 @@ const perKind = (listOf) =>
 function without(records, remove) {
   const left = perKind((kind) =>
     records[kind].filter(
-      ({ id, eventId }) =>
-        !remove[kind]?.includes(id) && !remove.events?.includes(eventId),
+      (record) =>
+        !remove[kind]?.includes(keyOf(record)) &&
+        !remove.events?.includes(record.eventId),
     ),
   );
   const expenses = left.expenses.map((expense) =>
@@ -24,7 +26,10 @@ function without(records, remove) {
       ? { ...expense, categoryId: null }
       : expense,
   );
-  return { ...left, expenses };
+  const categoryBudgets = left.categoryBudgets.filter(
+    ({ categoryId }) => !remove.categories?.includes(categoryId),
+  );
+  return { ...left, expenses, categoryBudgets };
 }
 
 function checkReferences({ categories, events, expenses, deletions }) {
@@ -71,7 +76,18 @@ export function createMemoryRepository(): Repository {
         );
       return { settings, events, categories: records.categories, categoryUse };
     },
-    records: async () => records,
+    async records(eventId) {
+      const others = records.events.filter(
+        ({ id }) => eventId && id !== eventId,
+      );
+      return without(records, { events: others.map(keyOf) });
+    },
+    async changesSince(instant) {
+      const stamps = [...records.expenses, ...records.deletions]
+        .map((record) => record.updatedAt ?? record.deletedAt)
+        .filter((stamp) => stamp > (instant ?? ""));
+      return { count: stamps.length, oldestAt: stamps.sort()[0] ?? null };
+    },
     expensesOf: async (eventId) => of("expenses", eventId),
     latestExpenses: async (limit) =>
       records.expenses
@@ -84,10 +100,15 @@ export function createMemoryRepository(): Repository {
     ) {
       const kept = clear ? perKind(() => []) : without(records, remove);
       const next = perKind((kind) => [
-        ...byId([...kept[kind], ...(put[kind] ?? [])]).values(),
+        ...new Map(
+          [...kept[kind], ...(put[kind] ?? [])].map((record) => [
+            keyOf(record),
+            record,
+          ]),
+        ).values(),
       ]);
       checkReferences(next);
-      assertExpenseCount(next.expenses.length);
+      for (const kind of RECORD_KINDS) assertCount(kind, next[kind].length);
       records = next;
       settings = { ...settings, ...changed };
       if (countRecords(put) > 0) onProgress?.(1);

@@ -1,14 +1,17 @@
 import { byId } from "@/libs/collections";
-import { MAX_AMOUNT_MINOR, MAX_EXPENSES } from "@/libs/limits";
+import { MAX_AMOUNT_MINOR, MAX_RECORDS } from "@/libs/limits";
 import { DEFAULT_SETTINGS } from "@/libs/records";
 import { listAfter } from "@/libs/view/expense-list";
 import { DEFAULT_VIEW } from "@/libs/view/view-prefs";
 import {
+  aBudget,
   aCategory,
   aDeletion,
   anEvent,
   anExpense,
+  EARLIER,
   EVENT_ID,
+  NOW,
   someRecords,
   uuid,
 } from "./builders";
@@ -20,6 +23,7 @@ const trip = anEvent({ id: uuid(2), name: "Lisbon trip" });
 const band = anExpense({
   name: "Band",
   amountMinor: 500_00,
+  stamps: { name: EARLIER },
   categoryId: music.id,
 });
 const cake = anExpense({
@@ -36,6 +40,7 @@ const records = someRecords({
   events: [anEvent(), trip],
   expenses: [band, cake, train],
   deletions: [aDeletion()],
+  categoryBudgets: [aBudget(music)],
 });
 
 describe.each([
@@ -54,6 +59,31 @@ describe.each([
     expect(await repository.records()).toEqual(records);
     expect(await repository.expensesOf(EVENT_ID)).toEqual([band, cake]);
     expect(await repository.expensesOf(uuid(404))).toEqual([]);
+  });
+
+  it("returns one event's records, with every category", async () => {
+    expect(await repository.records(trip.id)).toEqual(
+      someRecords({ categories: [music], events: [trip], expenses: [train] }),
+    );
+  });
+
+  it("counts the expenses that were changed or deleted after an instant", async () => {
+    expect(await repository.changesSince(null)).toEqual({
+      count: 4,
+      oldestAt: EARLIER,
+    });
+    expect(await repository.changesSince(EARLIER)).toEqual({
+      count: 1,
+      oldestAt: NOW.toISOString(),
+    });
+  });
+
+  it("keeps one budget for each event and category, which goes with the category", async () => {
+    const raised = aBudget(music, { amountMinor: 900_00 });
+    await repository.write({ put: { categoryBudgets: [raised] } });
+    expect((await repository.records()).categoryBudgets).toEqual([raised]);
+    await repository.write({ remove: { categories: [music.id] } });
+    expect((await repository.records()).categoryBudgets).toEqual([]);
   });
 
   it("totals each event and counts each category's expenses", async () => {
@@ -102,6 +132,7 @@ describe.each([
       events: [trip],
       expenses: [train],
       deletions: [],
+      categoryBudgets: [],
     });
   });
 
@@ -170,7 +201,7 @@ describe.each([
 
   it("holds 50,000 expenses, and lets them be edited but not added to", async () => {
     const progress = [];
-    const expenses = Array.from({ length: MAX_EXPENSES - 3 }, () =>
+    const expenses = Array.from({ length: MAX_RECORDS.expenses - 3 }, () =>
       anExpense(),
     );
     await repository.write({ put: { expenses } }, (fraction) =>
@@ -183,7 +214,7 @@ describe.each([
       repository.write({ put: { expenses: [anExpense()] } }),
     ).rejects.toThrow("50,000 expenses");
     expect(byId(await repository.expensesOf(EVENT_ID)).size).toBe(
-      MAX_EXPENSES - 1,
+      MAX_RECORDS.expenses - 1,
     );
   });
 });

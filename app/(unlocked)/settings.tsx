@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { BackupGroup, BackupStatus } from "@/components/backup/backup-group";
+import { BackupGroup } from "@/components/backup/backup-group";
+import { BackupStatus } from "@/components/backup/backup-status";
 import { useBackupTask } from "@/components/backup/use-backup-task";
 import { Screen, ScreenBody, ScreenHeader } from "@/components/screen/screen";
 import {

@@ -1,78 +1,59 @@
-import { router, useNavigation } from "expo-router";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FailureNote } from "@/components/ui/failure-note";
-import { VStack } from "@/components/ui/layout";
 import { Group, ListRow } from "@/components/ui/list";
-import { JobProgress } from "@/components/ui/progress-bar";
-import { SPACE } from "@/components/ui/tokens";
-import type { LongTask } from "@/hooks/app/use-task";
+import { useServices } from "@/hooks/app/use-services";
+import { useExportLog } from "@/hooks/backup/use-export-log";
 import { useExports } from "@/hooks/backup/use-exports";
-import { useStageImport } from "@/hooks/backup/use-stage-import";
-import { routes } from "@/libs/routes";
-import { stagedImportAtom } from "@/state/staged-import";
+import { dayOf } from "@/libs/days";
+import { importUndoAtom } from "@/state/undo";
+import { undoImport } from "./import-undo";
+import type { BackupTask } from "./use-backup-task";
 
-/** The three rows share one task, so only one of them runs at a time. */
-export function BackupGroup({ task }: { task: LongTask }): ReactNode {
+function useLastExport(): string | undefined {
+  const { dayNames } = useServices();
+  const [log] = useExportLog();
+  if (!log) return undefined;
+  return log.exportedAt
+    ? `Last full export: ${dayNames.plain(dayOf(new Date(log.exportedAt)))}`
+    : "No full export has been made yet";
+}
+
+/** The rows share one task, so only one of them runs at a time. */
+export function BackupGroup({ task }: { task: BackupTask }): ReactNode {
   const share = useExports();
-  const stage = useStageImport();
-  const navigation = useNavigation();
+  const lastImport = useAtomValue(importUndoAtom);
 
-  async function importFile(): Promise<void> {
-    if ((await stage()) && navigation.isFocused()) {
-      router.navigate(routes.import);
-    }
-  }
+  const store = useStore();
 
   return (
-    <Group title="Backup">
+    <Group title="Backup" footnote={useLastExport()}>
       <ListRow
         icon="database"
         label="Export .db"
-        hint="A full copy, for a new phone"
+        hint="An exact copy, for a new phone"
         onPress={() => task.run(share.database)}
       />
       <ListRow
         icon="file-text"
         label="Export JSON"
-        hint="A copy that others can merge"
+        hint="All your events, to keep safe. To send just one, use Share on that event"
         onPress={() => task.run((onProgress) => share.json(null, onProgress))}
       />
       <ListRow
         icon="download"
         label="Import file"
-        onPress={() => task.run(importFile)}
+        hint="A backup, or an event you were sent"
+        onPress={task.importFile}
       />
+      {lastImport && (
+        <ListRow
+          icon="undo-2"
+          label="Undo import"
+          hint="Possible until you next change anything"
+          trail={null}
+          onPress={() => task.run(() => undoImport(store))}
+        />
+      )}
     </Group>
   );
 }
-
-/** The progress or failure of those rows, at the foot of the screen however far it is scrolled. */
-export function BackupStatus({ task }: { task: LongTask }): ReactNode {
-  const staged = useAtomValue(stagedImportAtom);
-  const marginBottom = useSafeAreaInsets().bottom;
-
-  const failure =
-    task.failure ?? (staged?.status === "refused" ? staged.failure : null);
-  const job =
-    staged?.status === "reading"
-      ? { label: "Reading the file…", progress: staged.progress }
-      : { label: "Preparing the file…", progress: task.progress };
-  if (job.progress === null && !failure) return null;
-
-  return (
-    <VStack style={[styles.status, { marginBottom }]}>
-      {job.progress === null ? (
-        <FailureNote failure={failure} />
-      ) : (
-        <JobProgress {...job} />
-      )}
-    </VStack>
-  );
-}
-
-const styles = StyleSheet.create({
-  status: { padding: SPACE.gutter, paddingTop: SPACE.sm },
-});

@@ -1,79 +1,82 @@
-import { useSetAtom } from "jotai";
-import type { ReactNode } from "react";
-import { showToast } from "@/components/overlays/toast";
+import { useStore } from "jotai";
+import { useMemo, useState, type ReactNode } from "react";
 import { ModalScreen } from "@/components/screen/modal-screen";
 import { Button, TextButton } from "@/components/ui/button";
 import { VStack } from "@/components/ui/layout";
 import { JobProgress } from "@/components/ui/progress-bar";
-import { useServices } from "@/hooks/app/use-services";
+import { Text } from "@/components/ui/text";
 import { useLongTask } from "@/hooks/app/use-task";
 import {
   useChooseForImport,
   useImportPlans,
 } from "@/hooks/backup/use-import-plans";
-import { useMoney } from "@/hooks/data/use-overview";
+import { useDefaultSymbol } from "@/hooks/data/use-overview";
+import { useUndoableCommit } from "@/hooks/data/use-undoable-commit";
 import { useLeaveForm } from "@/hooks/forms/use-leave-form";
 import { describeResult } from "@/libs/backup/describe";
-import { symbolsClash } from "@/libs/backup/plan";
-import { toggled } from "@/libs/collections";
+import { reverting } from "@/libs/changes/undo";
 import type { OnProgress } from "@/libs/progress";
 import type { Records } from "@/libs/records";
-import { stagedImportAtom, type ReadyImport } from "@/state/staged-import";
+import { dropImport, type ReadyImport } from "@/state/staged-import";
 import { FileSummary } from "./file-summary";
-import { MergeDetails } from "./merge-details";
+import { reportImport } from "./import-undo";
 import { ModeOption } from "./mode-option";
-import { SymbolChoice } from "./symbol-choice";
+import { PlanList } from "./plan-list";
 
 export function ImportPreview({
   staged,
-  device,
+  records,
 }: {
   staged: ReadyImport;
-  device: Records;
+  records: Records;
 }): ReactNode {
   const { file, choices } = staged;
-  const { symbol } = useMoney();
+  const [currencySymbol] = useState(useDefaultSymbol());
+  const device = useMemo(
+    () => ({ ...records, currencySymbol }),
+    [records, currencySymbol],
+  );
   const { plans, plan } = useImportPlans(staged, device);
   const choose = useChooseForImport();
-  const setStaged = useSetAtom(stagedImportAtom);
-  const { commit } = useServices();
+  const commit = useUndoableCommit();
+  const store = useStore();
   const task = useLongTask();
-  const { busy } = task;
-  const { leave } = useLeaveForm({ busy });
-  const clash =
-    plan.mode === "merge" && symbolsClash(device, symbol, file.backup);
-  const blocked = plan.refusal !== null || (clash && choices.symbol === null);
+  const { leave } = useLeaveForm(task);
 
   async function confirm(onProgress: OnProgress): Promise<void> {
-    await commit(plan.changes, onProgress);
-    setStaged(null);
+    const { changes } = plan;
+    const reverse = {
+      ...reverting(changes, records),
+      settings: changes.settings && { currencySymbol },
+    };
+    const undo = await commit(changes, () => reverse, onProgress);
+    dropImport(store, "ready");
     leave();
-    showToast(describeResult(plan));
+    reportImport(store, { message: describeResult(plan), undo });
   }
 
   return (
     <ModalScreen
       title="Import"
       left={<TextButton label="Cancel" onPress={leave} />}
-      busy={busy}
+      busy={task.busy}
       failure={plan.refusal ?? task.failure}
       footer={
         <>
           <JobProgress label="Importing…" progress={task.progress} />
           <Button
             label="Confirm import"
-            disabled={busy || blocked}
+            disabled={task.busy || plan.refusal !== null}
             onPress={() => task.run(confirm)}
           />
         </>
       }
     >
-      <MergeDetails
+      <PlanList
         plan={plan}
-        keep={choices.keep}
-        onToggleKeep={(id) =>
-          choose({ keep: new Set(toggled([...choices.keep], id)) })
-        }
+        choices={choices}
+        categories={records.categories}
+        onChoose={choose}
       >
         <FileSummary file={file} />
         <VStack role="radiogroup" aria-label="How to import">
@@ -86,15 +89,13 @@ export function ImportPreview({
             />
           ))}
         </VStack>
-        {clash && (
-          <SymbolChoice
-            mine={symbol}
-            theirs={file.backup.currencySymbol ?? ""}
-            chosen={choices.symbol}
-            onChoose={(chosen) => choose({ symbol: chosen })}
-          />
+        {file.kind === "db" && (
+          <Text type="caption" tone="muted">
+            A .db file is a copy of a whole phone, so it can only replace. To
+            merge, use a file from Export JSON or Send to a co-organiser.
+          </Text>
         )}
-      </MergeDetails>
+      </PlanList>
     </ModalScreen>
   );
 }

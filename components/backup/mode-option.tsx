@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useChipStyles } from "@/components/ui/chip";
-import { Icon } from "@/components/ui/icon";
 import { VStack } from "@/components/ui/layout";
-import { useListStyles } from "@/components/ui/list";
-import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
+import { TickRow } from "@/components/ui/tick-row";
 import { RADIUS, SIZE, SPACE } from "@/components/ui/tokens";
 import { describePlan } from "@/libs/backup/describe";
 import type { ImportPlan } from "@/libs/backup/plan";
@@ -23,28 +21,24 @@ export function ModeOption({
 }): ReactNode {
   const chip = useChipStyles();
   const description = describePlan(plan);
-  const losesEvents = chosen && plan.removed.events > 0;
+  const losesEvents = chosen && Boolean(plan.removed.events);
 
   return (
-    <Tappable
+    <TickRow
       role="radio"
       aria-label={NAMES[plan.mode]}
       accessibilityHint={description}
-      aria-checked={chosen}
+      ticked={chosen}
       onPress={onPress}
-      style={[useListStyles().row, useStyles().option, chosen && chip.chosen]}
+      style={[useStyles().option, chosen && chip.chosen]}
     >
-      <Icon
-        name={chosen ? "circle-check" : "circle"}
-        tone={chosen ? "accent" : "muted"}
-      />
       <VStack fill gap="hair">
         <Text type="strong">{NAMES[plan.mode]}</Text>
         <Text type="caption" tone={losesEvents ? "danger" : "muted"}>
           {description}
         </Text>
       </VStack>
-    </Tappable>
+    </TickRow>
   );
 }
 

@@ -48,7 +48,7 @@ function Stat({
 export function HeroCard({ compact }: { compact: boolean }): ReactNode {
   const { event, collapse } = useOpenEvent();
   const room = useViewport().width - (SPACE.gutter + SPACE.lg) * 2;
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   const styles = useStyles();
 
   const balance = balanceOf(event);

@@ -14,7 +14,7 @@ export function Banner({ title, hint, action, dismiss }: Props): ReactNode {
   const styles = useStyles();
   const about = spoken(title, hint);
   return (
-    <HStack wrap gap="xs" style={styles.banner}>
+    <HStack wrap style={styles.banner}>
       <VStack accessible gap="hair" style={styles.words}>
         <Text type="strong">{title}</Text>
         <Text type="caption" tone="muted">

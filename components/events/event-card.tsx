@@ -39,7 +39,7 @@ export const EventCard = memo(function EventCard({
   event: EventSummary;
 }): ReactNode {
   const styles = useStyles();
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   useReadAhead(event);
   const about = typeAndDate(event, useServices().dayNames);
   const balance = balanceOf(event);

@@ -7,22 +7,22 @@ import { enterMovesOn, TextField } from "@/components/fields/field";
 import { FieldRow } from "@/components/fields/field-row";
 import { FormScreen } from "@/components/screen/form-screen";
 import { useServices } from "@/hooks/app/use-services";
-import { useMoney } from "@/hooks/data/use-overview";
+import { useDefaultSymbol, useMoney } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
-import { stampsFor } from "@/libs/changes/stamps";
-import {
-  eventFormSchema,
-  eventInput,
-  type EventFields,
-} from "@/libs/forms/event";
+import { edited, newHistory } from "@/libs/changes/stamps";
+import { eventFormSchema, eventInput } from "@/libs/forms/event";
+import type { BudgetEvent, EventFields } from "@/libs/records";
 import type { EventSummary } from "@/libs/repository";
 import { routes } from "@/libs/routes";
 import { counted } from "@/libs/text/words";
 import { TypeTiles } from "./type-tiles";
+import { useDeleteEvent } from "./use-delete-event";
 
 export function EventForm({ event }: { event?: EventSummary }): ReactNode {
   const { clock, newId, commit } = useServices();
-  const money = useMoney();
+  const defaultSymbol = useDefaultSymbol();
+  const money = useMoney(event?.currencySymbol ?? defaultSymbol);
+  const deleteEvent = useDeleteEvent();
   const [id] = useState(() => event?.id ?? newId());
   const form = useForm({
     title: event ? "Edit event" : "New event",
@@ -36,15 +36,14 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
 
   const save = (fields: EventFields): Promise<void> =>
     commit({
-      put: { events: [{ id, ...fields, ...stampsFor(event, clock.now()) }] },
+      put: {
+        events: [
+          event
+            ? edited<BudgetEvent>(event, fields, clock.now())
+            : { id, ...fields, ...newHistory(clock.now()) },
+        ],
+      },
     });
-
-  function remove(): void {
-    form.leaveAfter(
-      () => commit({ remove: { events: [id] } }),
-      () => router.dismissTo(routes.events),
-    );
-  }
 
   return (
     <FormScreen form={form} onSave={save}>
@@ -61,6 +60,7 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
       />
       <FieldRow>
         <AmountInput
+          symbol={money.symbol}
           label="Budget"
           placeholder={money.formatBare(0)}
           enterKeyHint="done"
@@ -78,8 +78,17 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
         <DeleteRow
           label="Delete event"
           name={event.name}
-          consequence={`${event.expenseCount > 0 ? `Its ${counted(event.expenseCount, "expense")} will also be removed.` : "It has no expenses."} This cannot be undone.`}
-          onDelete={remove}
+          consequence={
+            event.expenseCount > 0
+              ? `Its ${counted(event.expenseCount, "expense")} will also be removed.`
+              : "It has no expenses."
+          }
+          onDelete={() =>
+            form.leaveAfter(
+              () => deleteEvent(event),
+              () => router.dismissTo(routes.events),
+            )
+          }
         />
       )}
     </FormScreen>

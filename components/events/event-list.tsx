@@ -1,19 +1,19 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
-import { Notice } from "@/components/screen/notice";
-import { ScreenBody, useListPadding } from "@/components/screen/screen";
+import { useListPadding } from "@/components/screen/screen";
 import { useEvents } from "@/hooks/data/use-overview";
 import type { EventSummary } from "@/libs/repository";
-import { routes } from "@/libs/routes";
+import { BackupReminder } from "./backup-reminder";
 import { EventCard } from "./event-card";
+import { NoEvents } from "./no-events";
 import { ResumeOffers } from "./resume-offers";
 
 export function EventList(): ReactNode {
   const events = useEvents();
   const padding = useListPadding();
   const list = useRef<FlashListRef<EventSummary>>(null);
-  const offers = useIsFocused() ? <ResumeOffers /> : null;
+  const focused = useIsFocused();
 
   // An event that is added or used moves to the top, and the list follows it.
   const latestId = events[0]?.id;
@@ -22,19 +22,7 @@ export function EventList(): ReactNode {
   }, [latestId]);
 
   if (events.length === 0) {
-    return (
-      <ScreenBody>
-        {offers}
-        <Notice
-          title="No events yet"
-          detail="Give a wedding, trip or party its own budget, and always know what's left."
-          action={{
-            label: "Create event",
-            onPress: () => router.navigate(routes.eventForm()),
-          }}
-        />
-      </ScreenBody>
-    );
+    return <NoEvents>{focused && <ResumeOffers />}</NoEvents>;
   }
   return (
     <FlashList
@@ -42,7 +30,14 @@ export function EventList(): ReactNode {
       data={events}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <EventCard event={item} />}
-      ListHeaderComponent={offers}
+      ListHeaderComponent={
+        focused ? (
+          <>
+            <ResumeOffers />
+            <BackupReminder />
+          </>
+        ) : null
+      }
       contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useAtom, useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
+import { useEvents } from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
 import { quoted } from "@/libs/text/words";
 import { draftsAtom, dropDraft, keepDraft } from "@/state/drafts";
@@ -39,6 +40,7 @@ export function ResumeOffers(): ReactNode {
   const store = useStore();
   const drafts = useAtomValue(draftsAtom);
   const [staged, setStaged] = useAtom(stagedImportAtom);
+  const hasEvents = useEvents().length > 0;
   const importOffer = {
     title: "Import",
     onDiscard: () => setStaged(null),
@@ -60,7 +62,8 @@ export function ResumeOffers(): ReactNode {
       {staged?.status === "ready" && (
         <Offer {...importOffer} hint={staged.file.name} href={routes.import} />
       )}
-      {staged?.status === "refused" && (
+      {/* The empty list shows a refusal itself. */}
+      {staged?.status === "refused" && hasEvents && (
         <Offer
           {...importOffer}
           hint="That file was not accepted"

@@ -5,9 +5,9 @@ import { Figure } from "@/components/ui/figure";
 import { HStack, layout } from "@/components/ui/layout";
 import { Strong, Text } from "@/components/ui/text";
 import { SPACE, TYPE } from "@/components/ui/tokens";
-import { useMoney } from "@/hooks/data/use-overview";
 import type { FieldBinding } from "@/hooks/forms/use-fields";
 import { balanceOf } from "@/libs/money/balance";
+import type { Money } from "@/libs/money/money";
 
 /** This many characters fit on the narrowest phone at full size. */
 const ROOM = 9;
@@ -19,6 +19,7 @@ const OUTCOMES = {
 };
 
 type Props = FieldBinding & {
+  money: Money;
   budgetMinor: number;
   /** What the event has spent, leaving out the expense in the form. */
   othersMinor: number;
@@ -26,12 +27,12 @@ type Props = FieldBinding & {
 
 /** The large amount box, which says what the typed amount would leave. */
 export function AmountField({
+  money,
   budgetMinor,
   othersMinor,
   error,
   ...input
 }: Props): ReactNode {
-  const money = useMoney();
   const field = useFieldStyles();
   const { boxStyle, inputProps } = useInputBox("Amount", error);
 

@@ -9,9 +9,9 @@ import { useCategoryNamed } from "@/hooks/data/use-category-named";
 import { useCategories } from "@/hooks/data/use-overview";
 import type { Form } from "@/hooks/forms/use-form";
 import { categoryNameSchema } from "@/libs/forms/category";
-import type { ExpenseFields, ExpenseInput } from "@/libs/forms/expense";
+import type { ExpenseFormFields, ExpenseInput } from "@/libs/forms/expense";
 
-type Props = { form: Form<ExpenseInput, ExpenseFields> };
+type Props = { form: Form<ExpenseInput, ExpenseFormFields> };
 
 function NewCategoryInput({ form }: Props): ReactNode {
   const { commit } = useServices();

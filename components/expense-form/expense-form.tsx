@@ -14,7 +14,7 @@ import { useForm } from "@/hooks/forms/use-form";
 import {
   expenseFormSchema,
   expenseInput,
-  type ExpenseFields,
+  type ExpenseFormFields,
 } from "@/libs/forms/expense";
 import { sumOf } from "@/libs/money/totals";
 import type { BudgetEvent, Category, Expense } from "@/libs/records";
@@ -30,7 +30,7 @@ type Props = { event: BudgetEvent; spending: Spending; expense?: Expense };
 
 export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
   const { newId } = useServices();
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   const today = useToday();
   const saveExpense = useSaveExpense(event.id, spending);
   const deleteExpense = useDeleteExpense();
@@ -57,13 +57,15 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
   );
 
   /** The category that was named but not yet added, if any, is saved along with its expense. */
-  const newCategoryIn = ({ newCategory }: ExpenseFields): Category | null =>
+  const newCategoryIn = ({
+    newCategory,
+  }: ExpenseFormFields): Category | null =>
     newCategory === null ? null : named(newCategory);
 
-  const save = (fields: ExpenseFields): Promise<Expense> =>
+  const save = (fields: ExpenseFormFields): Promise<Expense> =>
     saveExpense(id, fields, newCategoryIn(fields));
 
-  async function saveAndAddAnother(fields: ExpenseFields): Promise<void> {
+  async function saveAndAddAnother(fields: ExpenseFormFields): Promise<void> {
     const category = newCategoryIn(fields);
     setAdded(null);
     setBlank({
@@ -129,6 +131,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
         />
       </VStack>
       <AmountField
+        money={money}
         budgetMinor={event.budgetMinor}
         othersMinor={othersMinor}
         {...form.field("amountMinor")}

@@ -2,8 +2,8 @@ import { showToast } from "@/components/overlays/toast";
 import { useServices } from "@/hooks/app/use-services";
 import { useLabelOf } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
-import { stampsFor } from "@/libs/changes/stamps";
-import type { ExpenseFields } from "@/libs/forms/expense";
+import { edited, newHistory } from "@/libs/changes/stamps";
+import type { ExpenseFormFields } from "@/libs/forms/expense";
 import type { Category, Expense } from "@/libs/records";
 import { applyFilter, NO_FILTER } from "@/libs/view/filter";
 
@@ -13,7 +13,7 @@ export function useSaveExpense(
   { expenses, view, changeView }: Spending,
 ): (
   id: string,
-  fields: ExpenseFields,
+  fields: ExpenseFormFields,
   added: Category | null,
 ) => Promise<Expense> {
   const { clock, commit } = useServices();
@@ -21,13 +21,21 @@ export function useSaveExpense(
 
   return async (id, { newCategory, ...fields }, added) => {
     const previous = expenses.find((stored) => stored.id === id);
-    const expense = {
-      id,
+    const edits = {
       ...fields,
-      eventId,
       categoryId: (added ?? labelOf(fields.categoryId)).id,
-      ...stampsFor(previous, clock.now()),
     };
+    const expense: Expense = previous
+      ? edited(previous, edits, clock.now())
+      : {
+          id,
+          eventId,
+          kind: "expense",
+          paidMinor: null,
+          dueDate: null,
+          ...edits,
+          ...newHistory(clock.now()),
+        };
     await commit({
       put: {
         expenses: [expense],

@@ -4,7 +4,7 @@ import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { blend, usePalette } from "@/components/ui/theme";
 import { RADIUS, SIZE } from "@/components/ui/tokens";
-import type { CategoryLabel } from "@/libs/categories";
+import type { CategoryLabel } from "@/libs/categories/categories";
 
 /** A category's initial, on a wash of its colour. */
 export function CategoryTile({

@@ -59,11 +59,12 @@ export function ExpenseList({
   empty,
 }: Props): ReactNode {
   const { dayNames } = useServices();
-  const money = useMoney();
+  const { event, collapse } = useOpenEvent();
+  const money = useMoney(event.currencySymbol);
   const labelOf = useLabelOf();
   const today = useToday();
   const deleteExpense = useDeleteExpense();
-  const onScroll = useCollapseOnScroll(useOpenEvent().collapse);
+  const onScroll = useCollapseOnScroll(collapse);
 
   const byDay = view.sortField === "date";
   const items = useMemo(

@@ -8,7 +8,7 @@ import { NameAndAmount } from "@/components/ui/name-and-amount";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { RADIUS } from "@/components/ui/tokens";
-import type { CategoryLabel } from "@/libs/categories";
+import type { CategoryLabel } from "@/libs/categories/categories";
 import { explain } from "@/libs/errors";
 import type { Expense } from "@/libs/records";
 import { routes } from "@/libs/routes";

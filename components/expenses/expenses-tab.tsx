@@ -19,7 +19,7 @@ export function ExpensesTab({
   changeView,
 }: Spending): ReactNode {
   const { event, collapse } = useOpenEvent();
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   const [toolbarHeight, onToolbarLayout] = useHeight(52);
 
   const { filter } = view;

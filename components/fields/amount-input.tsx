@@ -4,7 +4,6 @@ import { Text } from "@/components/ui/text";
 import { widthInEms } from "@/components/ui/text-width";
 import { SIZE, SPACE, TYPE } from "@/components/ui/tokens";
 import { useViewport } from "@/components/ui/viewport";
-import { useMoney } from "@/hooks/data/use-overview";
 import { Field, Input, type InputProps } from "./field";
 import { inFieldRow } from "./field-row";
 
@@ -12,8 +11,10 @@ import { inFieldRow } from "./field-row";
 const BOX_EDGES = (SPACE.md + SIZE.border) * 2 + SPACE.sm;
 
 /** A labelled amount for a `FieldRow`. Its box widens, and then its digits shrink, so that every one shows. */
-export function AmountInput(props: InputProps & { value: string }): ReactNode {
-  const { symbol } = useMoney();
+export function AmountInput({
+  symbol,
+  ...props
+}: InputProps & { symbol: string; value: string }): ReactNode {
   const { width, fontScale } = useViewport();
   const ems = widthInEms(symbol + props.value);
   const fit = useFit(ems, "body", width - SPACE.gutter * 2 - BOX_EDGES);

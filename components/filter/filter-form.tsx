@@ -31,7 +31,7 @@ export function FilterForm({
   view,
   changeView,
 }: Spending & { event: BudgetEvent }): ReactNode {
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   const categories = useCategories();
   const schema = filterFormSchema(money, categories);
   const form = useForm({
@@ -102,11 +102,13 @@ export function FilterForm({
       />
       <FieldRow>
         <AmountInput
+          symbol={money.symbol}
           label="Minimum"
           placeholder="Any"
           {...form.field("minMinor")}
         />
         <AmountInput
+          symbol={money.symbol}
           label="Maximum"
           placeholder="Any"
           {...form.field("maxMinor")}

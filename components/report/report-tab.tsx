@@ -19,7 +19,7 @@ import { LegendRow } from "./legend-row";
 export function ReportTab({ expenses, changeView }: Spending): ReactNode {
   const { event, collapse } = useOpenEvent();
   const { switchTab } = useTabTrigger({ name: "Expenses" });
-  const money = useMoney();
+  const money = useMoney(event.currencySymbol);
   const labelOf = useLabelOf();
   const slices = useMemo(
     () => slicesOf(expenses, labelOf),

@@ -1,9 +1,8 @@
-import { createContext, useEffect, type ReactNode } from "react";
+import { createContext, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PrivacyCover } from "@/components/overlays/privacy-cover";
-import { hideToast } from "@/components/overlays/toast";
 import { ToastHost } from "@/components/overlays/toast-host";
 import { FailureNote } from "@/components/ui/failure-note";
 import { FittedText } from "@/components/ui/fitted-text";
@@ -50,8 +49,6 @@ export function ModalScreen({
     marginTop: Platform.OS === "ios" ? 0 : top,
     marginBottom: bottom,
   };
-  // A message was about the screen behind. Only an Undo comes along.
-  useEffect(hideToast, []);
 
   return (
     <>

@@ -14,10 +14,18 @@ type Props = Explanation & {
   /** Takes the place of the app's mark. */
   icon?: IconName;
   action?: { label: string; onPress(): void };
+  /** Lesser actions. */
+  children?: ReactNode;
 };
 
 /** An empty, error or not-found state, which says what to do next. */
-export function Notice({ title, detail, icon, action }: Props): ReactNode {
+export function Notice({
+  title,
+  detail,
+  icon,
+  action,
+  children,
+}: Props): ReactNode {
   // On a short phone, the action matters more than the icon.
   const { short } = useViewport();
   return (
@@ -36,7 +44,10 @@ export function Notice({ title, detail, icon, action }: Props): ReactNode {
           </Text>
         )}
       </VStack>
-      {action && <Button {...action} />}
+      <VStack gap="xs" style={[layout.centred, styles.words]}>
+        {action && <Button {...action} />}
+        {children}
+      </VStack>
     </VStack>
   );
 }

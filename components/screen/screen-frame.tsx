@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { OverlayHost } from "@/components/overlays/overlay-host";
+import { hideToast } from "@/components/overlays/toast";
 import { TapShield, useScreenChange } from "@/components/ui/tap-shield";
 import { usePalette } from "@/components/ui/theme";
 import type { Tone } from "@/components/ui/tokens";
@@ -14,6 +15,8 @@ export function ScreenFrame({
   children: ReactNode;
 }): ReactNode {
   useScreenChange();
+  // A message was about the screen behind. Only an Undo comes along.
+  useLayoutEffect(hideToast, []);
   return (
     <View
       role="main"

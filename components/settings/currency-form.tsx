@@ -1,18 +1,23 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Field, TextField } from "@/components/fields/field";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Chip } from "@/components/ui/chip";
 import { Figure } from "@/components/ui/figure";
 import { HStack, layout, VStack } from "@/components/ui/layout";
+import { Group } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
+import { TickRow } from "@/components/ui/tick-row";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
-import { useMoney } from "@/hooks/data/use-overview";
+import { useDefaultSymbol, useEvents } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
+import { edited } from "@/libs/changes/stamps";
 import { currencyFormSchema } from "@/libs/forms/currency";
 import { createMoney } from "@/libs/money/money";
 import { routes } from "@/libs/routes";
+import { isolated } from "@/libs/text/characters";
+import { counted } from "@/libs/text/words";
 
 const COMMON_SYMBOLS = [
   "$",
@@ -32,15 +37,18 @@ const COMMON_SYMBOLS = [
 ];
 
 export function CurrencyForm(): ReactNode {
-  const { locale, commit } = useServices();
-  const { symbol } = useMoney();
+  const { locale, clock, commit } = useServices();
+  const [symbol] = useState(useDefaultSymbol());
+  const events = useEvents().filter(
+    ({ currencySymbol }) => currencySymbol === symbol,
+  );
   const form = useForm({
     title: "Currency",
     href: routes.currency,
     schema: currencyFormSchema,
     needs: {},
     subject: ({ currencySymbol }) => currencySymbol,
-    initial: { currencySymbol: symbol },
+    initial: { currencySymbol: symbol, changesEvents: true },
     eager: true,
   });
   const typed = form.values.currencySymbol.trim();
@@ -49,8 +57,21 @@ export function CurrencyForm(): ReactNode {
     form.errorOf("currencySymbol") ? symbol : typed,
   );
 
+  const save = ({
+    currencySymbol,
+    changesEvents,
+  }: typeof form.values): Promise<void> =>
+    commit({
+      settings: { currencySymbol },
+      put: {
+        events: (changesEvents ? events : []).map((event) =>
+          edited(event, { currencySymbol }, clock.now()),
+        ),
+      },
+    });
+
   return (
-    <FormScreen form={form} onSave={(settings) => commit({ settings })}>
+    <FormScreen form={form} onSave={save}>
       <VStack
         accessible
         gap="hair"
@@ -83,8 +104,22 @@ export function CurrencyForm(): ReactNode {
           ))}
         </HStack>
       </Field>
+      {events.length > 0 && (
+        <Group onCard>
+          <TickRow
+            ticked={form.values.changesEvents}
+            onPress={() =>
+              form.set({ changesEvents: !form.values.changesEvents })
+            }
+          >
+            <Text style={layout.fill}>
+              {`Also change the ${counted(events.length, "event")} in ${isolated(symbol) || "no currency"}`}
+            </Text>
+          </TickRow>
+        </Group>
+      )}
       <Text type="caption" tone="muted">
-        The symbol is used for every event. Amounts are not converted.
+        New events start with this symbol. Amounts are not converted.
       </Text>
     </FormScreen>
   );

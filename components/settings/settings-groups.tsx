@@ -1,7 +1,12 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { hideToast } from "@/components/overlays/toast";
 import { Group, ListRow } from "@/components/ui/list";
-import { useCategories, useHasPin, useMoney } from "@/hooks/data/use-overview";
+import {
+  useCategories,
+  useDefaultSymbol,
+  useHasPin,
+} from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
 import { version } from "@/package.json";
 import { EraseDialog } from "./erase-dialog";
@@ -14,7 +19,7 @@ export function GeneralGroup(): ReactNode {
       <ListRow
         icon="dollar-sign"
         label="Currency symbol"
-        value={useMoney().symbol}
+        value={useDefaultSymbol()}
         onPress={open(routes.currency)}
       />
       <ListRow
@@ -58,6 +63,7 @@ export function AppGroup({ onAsk }: { onAsk(): void }): ReactNode {
 
   function askToErase(): void {
     onAsk();
+    hideToast();
     setErasing(true);
   }
 

@@ -22,6 +22,7 @@ import Info from "lucide-react-native/icons/info";
 import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import MapIcon from "lucide-react-native/icons/map";
+import Minus from "lucide-react-native/icons/minus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
@@ -30,13 +31,12 @@ import Share from "lucide-react-native/icons/share";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import Star from "lucide-react-native/icons/star";
 import Table from "lucide-react-native/icons/table";
 import Tag from "lucide-react-native/icons/tag";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import Type from "lucide-react-native/icons/type";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
 import X from "lucide-react-native/icons/x";
 
@@ -64,6 +64,7 @@ export const ICONS = {
   lock: Lock,
   "lock-open": LockOpen,
   map: MapIcon,
+  minus: Minus,
   pencil: Pencil,
   plus: Plus,
   search: Search,
@@ -72,13 +73,12 @@ export const ICONS = {
   "shopping-bag": ShoppingBag,
   "sliders-horizontal": SlidersHorizontal,
   smartphone: Smartphone,
-  square: Square,
-  "square-check": SquareCheck,
   star: Star,
   table: Table,
   tag: Tag,
   "trash-2": Trash2,
   type: Type,
+  "undo-2": Undo2,
   users: Users,
   x: X,
 };

@@ -12,10 +12,12 @@ import { RADIUS, SIZE, SPACE } from "./tokens";
 /** A card of rows, with a line between each two. */
 export function Group({
   title,
+  footnote,
   onCard,
   children,
 }: {
   title?: string;
+  footnote?: string;
   /** For a group that stands on a form or a sheet, and not on the page. */
   onCard?: boolean;
   children: ReactNode;
@@ -39,7 +41,32 @@ export function Group({
           </View>
         ))}
       </View>
+      {footnote && (
+        <Text type="caption" tone="muted" style={layout.gutters}>
+          {footnote}
+        </Text>
+      )}
     </VStack>
+  );
+}
+
+type SliceProps = { first: boolean; last: boolean; children: ReactNode };
+
+/** One row's part of a group on a form, for a list that is too long to mount whole. */
+export function GroupSlice({ first, last, children }: SliceProps): ReactNode {
+  const styles = useListStyles();
+  return (
+    <View
+      style={[
+        styles.onCard,
+        styles.divided,
+        styles.dividedOnCard,
+        first && styles.first,
+        last && styles.last,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -107,6 +134,16 @@ export const useListStyles = themed(
     onCard: { backgroundColor: field },
     divided: { borderTopWidth: 1, borderTopColor: separator },
     dividedOnCard: { borderTopColor: fieldSeparator },
+    first: {
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+      // Unseen and not absent: a list overlooks a reused row growing by one point.
+      borderTopColor: "transparent",
+    },
+    last: {
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
+    },
     row: {
       minHeight: SIZE.row,
       flexDirection: "row",

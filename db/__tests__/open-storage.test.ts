@@ -39,7 +39,7 @@ it("seeds six categories once, and not again when they are deleted", async () =>
 
 it.each([
   [
-    "UPDATE settings SET schemaVersion = 2",
+    "UPDATE settings SET schemaVersion = 3",
     "Your data is from a newer version",
   ],
   ["DROP TABLE settings", "Bunting could not open its data"],
@@ -55,7 +55,7 @@ it.each([
 it("leaves a newer version's journal mode alone", async () => {
   const { file, openStorage } = await installWith();
   await file.query(
-    "UPDATE settings SET schemaVersion = 2; PRAGMA journal_mode = WAL",
+    "UPDATE settings SET schemaVersion = 3; PRAGMA journal_mode = WAL",
   );
   await expect(openStorage(aFirstLaunch())).rejects.toThrow(
     "Your data is from a newer version",
@@ -99,7 +99,7 @@ describe.each([
   [
     "Merge",
     (device, backup) =>
-      planMerge(device, backup, { keep: new Set(), symbol: "€" }, NOW),
+      planMerge(device, backup, { keep: new Set(), skip: new Set() }, NOW),
   ],
 ])("%s leaves every record as it was", (_, plan) => {
   const cake = anExpense();

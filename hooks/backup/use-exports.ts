@@ -1,8 +1,9 @@
 import { useStore } from "jotai";
-import { assertFileSize } from "@/libs/backup/format";
-import { backupToJson, recordsOfEvent } from "@/libs/backup/write";
+import { assertFileSize, type Backup } from "@/libs/backup/format";
+import { backupToJson, withUsedCategories } from "@/libs/backup/write";
 import { dayOf } from "@/libs/days";
 import { failAs } from "@/libs/errors";
+import { createMoney } from "@/libs/money/money";
 import type { OutgoingFile, OutgoingPdf } from "@/libs/ports";
 import type { OnProgress } from "@/libs/progress";
 import type { BudgetEvent, Expense } from "@/libs/records";
@@ -13,7 +14,8 @@ import { sortExpenses } from "@/libs/view/sort";
 import { lockedAtom } from "@/state/lock";
 import { endUndo } from "@/state/undo";
 import { useServices } from "../app/use-services";
-import { useLabelOf, useMoney } from "../data/use-overview";
+import { useDefaultSymbol, useLabelOf } from "../data/use-overview";
+import { useExportLog } from "./use-export-log";
 
 /** Each makes a file and hands it to the share sheet. */
 type Exports = {
@@ -24,28 +26,40 @@ type Exports = {
   pdf(event: BudgetEvent): Promise<void>;
 };
 
+/** Never hands out a backup that could not be imported. */
+function backupFile(
+  name: string,
+  mimeType: string,
+  content: Uint8Array,
+): OutgoingFile {
+  assertFileSize(content.length);
+  return { name, mimeType, content };
+}
+
 export function useExports(): Exports {
   const { repository, databaseFile, files, clock, dayNames, locale } =
     useServices();
-  const money = useMoney();
+  const defaultSymbol = useDefaultSymbol();
   const labelOf = useLabelOf();
+  const [, noteInLog] = useExportLog();
   const store = useStore();
 
-  async function handOver(file: OutgoingFile | OutgoingPdf): Promise<void> {
-    // The share sheet must not open over a lock that came on meanwhile.
-    if (store.get(lockedAtom)) return;
-    await ("html" in file ? files.sharePdf(file) : files.share(file));
-  }
-
-  function share(
+  async function share(
+    scope: Backup["scope"],
     make: (now: Date) => Promise<OutgoingFile | OutgoingPdf>,
   ): Promise<void> {
     // An Undo could not take a deletion back out of the file.
     endUndo(store);
-    return make(clock.now()).then(handOver).catch(failAs("share-failed"));
+    const file = await make(clock.now()).catch(failAs("share-failed"));
+    // The share sheet must not open over a lock that came on meanwhile.
+    if (store.get(lockedAtom)) return;
+    await ("html" in file ? files.sharePdf(file) : files.share(file)).catch(
+      failAs("share-failed"),
+    );
+    if (scope === "all") await noteInLog("exportedAt");
   }
 
-  async function oldestFirst(event: BudgetEvent): Promise<readonly Expense[]> {
+  async function oldestFirst(event: BudgetEvent): Promise<Expense[]> {
     const expenses = await repository.expensesOf(event.id);
     return sortExpenses(
       expenses,
@@ -56,36 +70,37 @@ export function useExports(): Exports {
 
   return {
     database: () =>
-      share(async (now) => ({
-        name: exportName("db", now),
-        mimeType: "application/vnd.sqlite3",
-        content: await databaseFile.exportCopy(),
-      })),
+      share("all", async (now) =>
+        backupFile(
+          exportName("db", now),
+          "application/vnd.sqlite3",
+          await databaseFile.exportCopy(),
+        ),
+      ),
 
-    json: (event, onProgress) =>
-      share(async (now) => {
-        const all = await repository.records();
-        const records = event ? recordsOfEvent(all, event.id) : all;
-        const header = {
-          exportedAt: now.toISOString(),
-          currencySymbol: money.symbol,
-        };
+    json(event, onProgress) {
+      const scope = event ? "event" : "all";
+      return share(scope, async (now) => {
+        const records = await repository.records(event?.id);
         const json = await backupToJson(
-          { ...header, ...records, scope: event ? "event" : "all" },
+          {
+            exportedAt: now.toISOString(),
+            currencySymbol: event?.currencySymbol ?? defaultSymbol,
+            scope,
+            ...(event ? withUsedCategories(records) : records),
+          },
           onProgress,
         );
-        const content = new TextEncoder().encode(json);
-        // Never hand out a backup that could not be imported.
-        assertFileSize(content.length);
-        return {
-          name: exportName("json", now, event?.name),
-          mimeType: "application/json",
-          content,
-        };
-      }),
+        return backupFile(
+          exportName("json", now, event?.name),
+          "application/json",
+          new TextEncoder().encode(json),
+        );
+      });
+    },
 
     csv: (event) =>
-      share(async (now) => ({
+      share("event", async (now) => ({
         name: exportName("csv", now, event.name),
         mimeType: "text/csv",
         content: new TextEncoder().encode(
@@ -94,13 +109,13 @@ export function useExports(): Exports {
       })),
 
     pdf: (event) =>
-      share(async (now) => ({
+      share("event", async (now) => ({
         name: exportName("pdf", now, event.name),
         html: reportToHtml({
           event,
           expenses: await oldestFirst(event),
           labelOf,
-          money,
+          money: createMoney(locale, event.currencySymbol),
           dayNames,
           today: dayOf(now),
         }),

@@ -5,6 +5,7 @@ import {
   modesFor,
   planMerge,
   planReplace,
+  type Device,
   type ImportChoices,
   type ImportPlan,
 } from "@/libs/backup/plan";
@@ -24,18 +25,18 @@ export function useDeviceRecords(): UseQueryResult<Records> {
 /** A plan for each way that the file can be imported. The chosen one is written just as it was shown. */
 export function useImportPlans(
   { file, choices }: ReadyImport,
-  device: Records,
+  device: Device,
 ): { plans: ImportPlan[]; plan: ImportPlan } {
-  const { keep, symbol } = choices;
+  const { keep, skip } = choices;
   const { clock } = useServices();
   const plans = useMemo(
     () =>
       modesFor(file).map((mode) =>
         mode === "merge"
-          ? planMerge(device, file.backup, { keep, symbol }, clock.now())
+          ? planMerge(device, file.backup, { keep, skip }, clock.now())
           : planReplace(device, file.backup),
       ),
-    [file, device, keep, symbol, clock],
+    [file, device, keep, skip, clock],
   );
   return { plans, plan: plans.find(({ mode }) => mode === choices.mode)! };
 }

@@ -12,6 +12,7 @@ import {
   type StagedImport,
 } from "@/state/staged-import";
 import { useServices } from "../app/use-services";
+import { useEvents } from "../data/use-overview";
 
 /**
  * Picks and checks a file, and resolves to whether it is ready to preview. The
@@ -21,6 +22,7 @@ import { useServices } from "../app/use-services";
 export function useStageImport(): () => Promise<boolean> {
   const services = useServices();
   const { files, databaseFile, haptics, logError } = services;
+  const hasEvents = useEvents().length > 0;
   const cache = useQueryClient();
   const store = useStore();
   const status = (): StagedImport["status"] | undefined =>
@@ -45,7 +47,13 @@ export function useStageImport(): () => Promise<boolean> {
         (await readBackup(picked, databaseFile, (progress) =>
           advance({ status: "reading", progress }),
         ));
-      advance(file && { status: "ready", file, choices: firstChoices(file) });
+      advance(
+        file && {
+          status: "ready",
+          file,
+          choices: firstChoices(file, hasEvents),
+        },
+      );
     } catch (error) {
       haptics.refuse();
       logError(error);

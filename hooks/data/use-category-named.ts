@@ -1,4 +1,4 @@
-import { categoryNamed } from "@/libs/categories";
+import { categoryNamed } from "@/libs/categories/categories";
 import type { Category } from "@/libs/records";
 import { useServices } from "../app/use-services";
 import { useCategories } from "./use-overview";

@@ -1,6 +1,6 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { labelsFrom, type LabelOf } from "@/libs/categories";
+import { labelsFrom, type LabelOf } from "@/libs/categories/categories";
 import { createMoney, type Money } from "@/libs/money/money";
 import type { Category } from "@/libs/records";
 import type { EventSummary, Overview } from "@/libs/repository";
@@ -38,8 +38,12 @@ export function useHasPin(): boolean {
   return useOverview(({ settings }) => settings.pinHash !== null);
 }
 
-export function useMoney(): Money {
+/** The symbol in Settings, which a new event starts with. */
+export function useDefaultSymbol(): string {
+  return useOverview(({ settings }) => settings.currencySymbol);
+}
+
+export function useMoney(symbol: string): Money {
   const { locale } = useServices();
-  const symbol = useOverview(({ settings }) => settings.currencySymbol);
   return useMemo(() => createMoney(locale, symbol), [locale, symbol]);
 }

@@ -1,6 +1,7 @@
 import { aFirstLaunch, anExpense, nextId, NOW, uuid } from "@/test/builders";
-import { categoryNamed } from "../categories";
-import { deletionOf, undoingOf } from "../changes/expenses";
+import { categoryNamed } from "../categories/categories";
+import { deletionOf } from "../changes/expenses";
+import { restoring } from "../changes/undo";
 
 const { categories } = aFirstLaunch().put;
 
@@ -29,11 +30,12 @@ it("marks a deletion with no name or amount, later than the last edit", () => {
 
 it("undoes a deletion with the same record, less a category that has gone", () => {
   const expense = anExpense({ categoryId: categories[0].id });
-  expect(undoingOf(expense, categories)).toEqual({
+  expect(restoring({ expenses: [expense] }, categories)).toMatchObject({
     remove: { deletions: [expense.id] },
     put: { expenses: [expense] },
   });
   expect(
-    undoingOf({ ...expense, categoryId: uuid(404) }, categories).put.expenses,
+    restoring({ expenses: [{ ...expense, categoryId: uuid(404) }] }, categories)
+      .put.expenses,
   ).toEqual([{ ...expense, categoryId: null }]);
 });

@@ -2,8 +2,18 @@ import { counted, listed } from "../text/words";
 import type { ImportPlan, Tally } from "./plan";
 
 /** "2 events and 1 category", or "" for nothing at all. */
-function spelledOut({ events, expenses, categories }: Tally): string {
-  const counts = { event: events, expense: expenses, category: categories };
+function spelledOut({
+  events = 0,
+  expenses = 0,
+  categories = 0,
+  categoryBudgets = 0,
+}: Tally): string {
+  const counts = {
+    event: events,
+    expense: expenses,
+    category: categories,
+    "category budget": categoryBudgets,
+  };
   return listed(
     Object.entries(counts)
       .filter(([, count]) => count > 0)
@@ -18,19 +28,24 @@ function sentences(byVerb: Record<string, Tally>): string {
     .join(" ");
 }
 
-/** What a plan would do, for the preview. */
-export function describePlan({
-  mode,
-  added,
-  updated,
-  removed,
+function describeReplace({
+  removed: { events = 0, expenses = 0 },
+  lostExpenses,
 }: ImportPlan): string {
-  if (mode === "replace") {
-    const lost = `${counted(removed.events, "event")} and ${counted(removed.expenses, "expense")}`;
-    return removed.events > 0
-      ? `Removes the ${lost} on this device first.`
-      : "This device has no events to remove. Its categories are replaced.";
+  if (events === 0) {
+    return "This device has no events to remove. Its categories are replaced.";
   }
+  const lost =
+    lostExpenses === 0
+      ? "Every expense on this device is in the file."
+      : `${counted(lostExpenses, "expense")} on this device ${lostExpenses === 1 ? "is" : "are"} not in the file.`;
+  return `Removes the ${counted(events, "event")} and ${counted(expenses, "expense")} on this device first. ${lost}`;
+}
+
+/** What a plan would do, for the preview. */
+export function describePlan(plan: ImportPlan): string {
+  const { mode, added, updated, removed } = plan;
+  if (mode === "replace") return describeReplace(plan);
   return (
     sentences({ Adds: added, Updates: updated, Removes: removed }) ||
     "Nothing to add, update or remove."

@@ -1,13 +1,16 @@
-import { categoryFinder } from "../categories";
-import { byId } from "../collections";
-import { stampAfter } from "../instants";
+import { keptAfter } from "../changes/stamps";
+import { ascending, byId } from "../collections";
 import type {
   BudgetEvent,
-  Category,
+  CategoryBudget,
   Deletion,
   Expense,
   Records,
 } from "../records";
+import { keyOf } from "../repository";
+import type { Backup } from "./format";
+import { matchCategories } from "./match-categories";
+import { mergeFields } from "./merge-fields";
 
 /** An expense that one side has and the other deleted later. */
 export type Disputed = {
@@ -16,36 +19,18 @@ export type Disputed = {
   deletedBy: "file" | "device";
 };
 
+export type MergeChoices = {
+  /** The disputed expenses that are to outlive their deletion. */
+  keep: ReadonlySet<string>;
+  /** The file's events that are to be left out. */
+  skip: ReadonlySet<string>;
+};
+
 export type Merge = {
   put: Records;
   remove: { expenses: string[]; deletions: string[] };
   disputed: Disputed[];
 };
-
-type Dated = BudgetEvent | Expense;
-
-/** Leaves out the category, whose id differs from one device to the next. */
-function contentOf(record: Dated): string {
-  const own =
-    "eventId" in record
-      ? [record.amountMinor, record.eventId]
-      : [record.budgetMinor, record.type];
-  return JSON.stringify([
-    record.name,
-    ...own,
-    record.date,
-    record.note,
-    record.createdAt,
-  ]);
-}
-
-/** A tie is settled by content, so that both devices pick the same record. */
-function beats(theirs: Dated, mine: Dated | undefined): boolean {
-  if (!mine) return true;
-  return theirs.updatedAt === mine.updatedAt
-    ? contentOf(theirs) > contentOf(mine)
-    : theirs.updatedAt > mine.updatedAt;
-}
 
 /** A record wins a tie with a deletion. */
 function deletes(deletion: Deletion, expense: Expense): boolean {
@@ -55,97 +40,122 @@ function deletes(deletion: Deletion, expense: Expense): boolean {
   );
 }
 
-/** The version to write of an expense that both sides have, or null to leave it. */
-function reconcile(theirs: Expense, mine: Expense): Expense | null {
-  const [winner, loser] = beats(theirs, mine) ? [theirs, mine] : [mine, theirs];
-  if (
-    winner.updatedAt === loser.updatedAt &&
-    winner.categoryId === null &&
-    loser.categoryId !== null
-  ) {
-    return { ...winner, categoryId: loser.categoryId };
-  }
-  return winner === mine ? null : winner;
-}
-
-/** Matches the file's categories by id, then by name, and points its expenses at the matches. */
-function adoptCategories(
-  mine: Category[],
-  file: Records,
-): Pick<Records, "categories" | "expenses"> {
-  const ids = byId(mine);
-  const named = categoryFinder(mine);
-  const matches = new Map<string | null, Category | undefined>(
-    file.categories.map(({ id, name }) => [id, ids.get(id) ?? named(name)]),
+function newerBudgets(
+  device: Records,
+  theirBudgets: CategoryBudget[],
+): CategoryBudget[] {
+  const known = byId(device.categories);
+  const current = new Map(
+    device.categoryBudgets.map((mine) => [keyOf(mine), mine]),
   );
-  return {
-    categories: file.categories.filter(({ id }) => !matches.get(id)),
-    expenses: file.expenses.map((expense) => ({
-      ...expense,
-      categoryId: matches.get(expense.categoryId)?.id ?? expense.categoryId,
-    })),
-  };
+  const origin = ({
+    eventId,
+    amountMinor,
+    updatedAt,
+  }: CategoryBudget): string => [eventId, amountMinor, updatedAt].join();
+  const origins = new Set(device.categoryBudgets.map(origin));
+
+  const newer = new Map<string, CategoryBudget>();
+  for (const theirs of theirBudgets) {
+    // The device's own budget, come back under a name that its category no longer has.
+    if (!known.has(theirs.categoryId) && origins.has(origin(theirs))) continue;
+    const key = keyOf(theirs);
+    const mine = newer.get(key) ?? current.get(key);
+    const order = mine
+      ? ascending(theirs.updatedAt, mine.updatedAt) ||
+        theirs.amountMinor - mine.amountMinor
+      : 1;
+    if (order > 0) newer.set(key, theirs);
+  }
+  return [...newer.values()];
 }
 
-/**
- * What to write so that the device holds the newer of each change. `keep` names
- * disputed expenses that are to outlive their deletion.
- */
+/** What to write so that the device holds the newer of each change. */
 export function mergeRecords(
   device: Records,
-  file: Records,
-  keep: ReadonlySet<string>,
+  file: Backup & Records,
+  { keep, skip }: MergeChoices,
   now: Date,
 ): Merge {
+  const { schemaVersion } = file;
   const myEvents = byId(device.events);
   const myExpenses = byId(device.expenses);
   const myDeletions = byId(device.deletions);
-  const { categories, expenses } = adoptCategories(device.categories, file);
-  const events = file.events.filter((event) =>
-    beats(event, myEvents.get(event.id)),
+  const { unmatched, adopt, winsTie } = matchCategories(
+    device.categories,
+    file,
   );
+  const wanted = ({ eventId }: { eventId: string }): boolean =>
+    !skip.has(eventId);
 
-  const put: Records = { categories, events, expenses: [], deletions: [] };
+  const events: BudgetEvent[] = [];
+  const expenses: Expense[] = [];
+  const deletions: Deletion[] = [];
   const removed: string[] = [];
   const disputed: Disputed[] = [];
 
-  /** Returns whether the expense is kept. It then counts as edited after its deletion. */
+  /** Returns whether the expense is kept. */
   function dispute(
     expense: Expense,
     deletion: Deletion,
     deletedBy: Disputed["deletedBy"],
   ): boolean {
     disputed.push({ expense, deletedBy });
-    if (!keep.has(expense.id)) return false;
-    put.expenses.push({
-      ...expense,
-      updatedAt: stampAfter(deletion.deletedAt, now),
-    });
-    return true;
+    if (keep.has(expense.id)) expenses.push(keptAfter(expense, deletion, now));
+    return keep.has(expense.id);
   }
 
-  for (const theirs of expenses) {
+  for (const theirs of file.events) {
+    if (skip.has(theirs.id)) continue;
+    const mine = myEvents.get(theirs.id);
+    const merged = mine ? mergeFields(mine, theirs, schemaVersion) : theirs;
+    if (merged !== mine) events.push(merged);
+  }
+
+  for (const theirs of file.expenses.filter(wanted).map(adopt)) {
     const mine = myExpenses.get(theirs.id);
     const deletion = myDeletions.get(theirs.id);
-    const newer = mine ? reconcile(theirs, mine) : theirs;
-    if (deletion && deletes(deletion, theirs)) {
+    const merged = mine
+      ? mergeFields(mine, theirs, schemaVersion, winsTie)
+      : theirs;
+    if (deletion && deletes(deletion, theirs))
       dispute(theirs, deletion, "device");
-    } else if (newer) put.expenses.push(newer);
+    else if (merged !== mine) expenses.push(merged);
   }
 
-  for (const deletion of file.deletions) {
+  for (const deletion of file.deletions.filter(wanted)) {
     const mine = myExpenses.get(deletion.id);
     if (mine) {
       if (!deletes(deletion, mine) || dispute(mine, deletion, "file")) continue;
       removed.push(mine.id);
     }
     if (deletion.deletedAt > (myDeletions.get(deletion.id)?.deletedAt ?? "")) {
-      put.deletions.push(deletion);
+      deletions.push(deletion);
     }
   }
 
-  const revived = put.expenses
-    .map(({ id }) => id)
-    .filter((id) => myDeletions.has(id));
-  return { put, remove: { expenses: removed, deletions: revived }, disputed };
+  const budgets = newerBudgets(
+    device,
+    file.categoryBudgets.filter(wanted).map(adopt),
+  );
+  const needed = new Set(
+    [...expenses, ...budgets]
+      .filter(({ amountMinor }) => amountMinor > 0)
+      .map(({ categoryId }) => categoryId),
+  );
+  const bringsAll = file.scope === "all" && skip.size === 0;
+  const categories = unmatched.filter(({ id }) => bringsAll || needed.has(id));
+  const present = byId([...device.categories, ...categories]);
+  const categoryBudgets = budgets.filter(({ categoryId }) =>
+    present.has(categoryId),
+  );
+
+  return {
+    put: { categories, events, expenses, deletions, categoryBudgets },
+    remove: {
+      expenses: removed,
+      deletions: expenses.map(keyOf).filter((id) => myDeletions.has(id)),
+    },
+    disputed,
+  };
 }

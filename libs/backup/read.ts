@@ -1,10 +1,12 @@
 import { AppError, failAs } from "../errors";
 import type { DatabaseFile, PickedFile } from "../ports";
 import type { OnProgress } from "../progress";
-import { assertFileSize, type BackupFile } from "./format";
+import { assertFileSize, FORMAT_TAG, type BackupFile } from "./format";
 import { validateBackup } from "./validate";
 
 const SQLITE_MAGIC = "SQLite format 3\0";
+/** A JSON backup names its format within this much of its start. */
+const HEADER_BYTES = 1_000;
 
 async function bytesOf(file: PickedFile): Promise<Uint8Array> {
   try {
@@ -15,16 +17,25 @@ async function bytesOf(file: PickedFile): Promise<Uint8Array> {
   }
 }
 
+function startOf(bytes: Uint8Array, length: number): string {
+  return String.fromCharCode(...bytes.subarray(0, length));
+}
+
 function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch (cause) {
-    const detail =
-      cause instanceof SyntaxError
-        ? "It is neither a database nor valid JSON. If it was a backup, it has been cut short or edited."
-        : "It is neither a database nor text saved as UTF-8.";
     // The cause is left behind, since it quotes the file.
-    throw new AppError("not-a-backup", { detail });
+    if (!startOf(bytes, HEADER_BYTES).includes(FORMAT_TAG)) {
+      throw new AppError("not-a-backup");
+    }
+    const how =
+      cause instanceof SyntaxError
+        ? "edited"
+        : "saved as something other than UTF-8 text";
+    throw new AppError("backup-damaged", {
+      detail: `It has been cut short or ${how}. Export or copy it again.`,
+    });
   }
 }
 
@@ -36,10 +47,7 @@ export async function readBackup(
 ): Promise<BackupFile> {
   const bytes = await bytesOf(file);
   const kind =
-    String.fromCharCode(...bytes.subarray(0, SQLITE_MAGIC.length)) ===
-    SQLITE_MAGIC
-      ? "db"
-      : "json";
+    startOf(bytes, SQLITE_MAGIC.length) === SQLITE_MAGIC ? "db" : "json";
   const contents =
     kind === "db" ? await databaseFile.readCopy(bytes) : parseJson(bytes);
   return {

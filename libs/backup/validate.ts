@@ -1,8 +1,7 @@
 import * as z from "zod";
-import { labelsFrom } from "../categories";
+import { labelsFrom } from "../categories/categories";
 import { byId, chunks } from "../collections";
 import { AppError } from "../errors";
-import { MAX_LENGTH } from "../limits";
 import {
   BATCH_SIZE,
   letScreenDraw,
@@ -10,30 +9,33 @@ import {
   type OnProgress,
 } from "../progress";
 import {
+  categoryBudgetSchema,
   categorySchema,
-  currencySymbolSchema,
   deletionSchema,
   eventSchema,
   expenseSchema,
-  instantSchema,
-  type Records,
 } from "../records";
 import {
-  assertExpenseCount,
+  assertCount,
   countRecords,
+  keyOf,
   RECORD_KINDS,
   type RecordKind,
 } from "../repository";
 import { foldCase } from "../text/fold";
+import { currencySymbolSchema, instantSchema } from "../values";
 import { assertBackupVersion, FORMAT_TAG, type Backup } from "./format";
+import { firstFault, refusal } from "./refusal";
+import { canHold, upgraderFrom, withStarterIcon } from "./upgrade";
 
 const list = z.custom<unknown[]>(Array.isArray, "Must be a list");
+const optionalList = list.nullish().transform((records) => records ?? []);
 const tagged = z.looseObject({ format: z.literal(FORMAT_TAG) });
-const named = z.object({ name: z.string().trim().min(1) });
+const optionalSymbol = currencySymbolSchema.nullable().default(null);
 
 const envelopeSchema = z.object({
   exportedAt: instantSchema.nullable().default(null),
-  currencySymbol: currencySymbolSchema.nullable().default(null),
+  currencySymbol: optionalSymbol,
   scope: z
     .enum(["all", "event"], "Must be all or event")
     .nullish()
@@ -41,56 +43,29 @@ const envelopeSchema = z.object({
   categories: list,
   events: list,
   expenses: list,
-  deletions: list.nullish().transform((deletions) => deletions ?? []),
+  deletions: optionalList,
+  categoryBudgets: optionalList,
 });
 
-const NOUNS: Record<RecordKind, string> = {
-  categories: "Category",
-  events: "Event",
-  expenses: "Expense",
-  deletions: "Deletion",
-};
-
-function refusal(
-  kind: RecordKind,
-  index: number,
-  record: unknown,
-  fault: string,
-): AppError {
-  const name = named.safeParse(record).data?.name.slice(0, MAX_LENGTH.name);
-  const subject = `${NOUNS[kind]} ${index + 1}${name ? ` (“${name}”)` : ""}`;
-  return new AppError("bad-record", { detail: `${subject}, ${fault}.` });
-}
-
-function firstFault({ issues: [issue] }: z.ZodError): string {
-  return issue?.path.length
-    ? `${issue.path.join(".")}: ${issue.message}`
-    : "which has no fields";
-}
-
 /** The rules that hold between records, where each record is valid alone. */
-function assertLinks(records: Records): void {
+function assertLinks(backup: Backup): void {
   function refuseAny<Kind extends RecordKind>(
     kind: Kind,
-    isBad: (record: Records[Kind][number]) => boolean,
+    isBad: (record: Backup[Kind][number]) => boolean,
     fault: string,
   ): void {
-    const index = records[kind].findIndex(isBad);
-    if (index >= 0) throw refusal(kind, index, records[kind][index], fault);
+    const index = backup[kind].findIndex(isBad);
+    if (index >= 0) throw refusal(kind, index, backup[kind][index], fault);
   }
-  function repeats<T>(keyOf: (record: T) => string): (record: T) => boolean {
+  function repeats<T>(valueOf: (record: T) => string): (record: T) => boolean {
     const seen = new Set<string>();
-    return (record) => seen.size === seen.add(keyOf(record)).size;
+    return (record) => seen.size === seen.add(valueOf(record)).size;
   }
-  const events = byId(records.events);
-  const deleted = byId(records.deletions);
+  const events = byId(backup.events);
+  const deleted = byId(backup.deletions);
 
   for (const kind of RECORD_KINDS) {
-    refuseAny(
-      kind,
-      repeats(({ id }) => id),
-      "id: Is repeated in the file",
-    );
+    refuseAny(kind, repeats(keyOf), "reference: Is repeated in the file");
   }
   refuseAny(
     "categories",
@@ -100,43 +75,48 @@ function assertLinks(records: Records): void {
   refuseAny(
     "expenses",
     ({ id }) => deleted.has(id),
-    "id: Is also listed as deleted",
+    "which is also listed as deleted",
   );
-  for (const kind of ["expenses", "deletions"] as const) {
+  for (const kind of ["expenses", "deletions", "categoryBudgets"] as const) {
     refuseAny(
       kind,
       ({ eventId }) => !events.has(eventId),
-      "eventId: Its event is not in the file",
+      "whose event is not in the file",
     );
   }
 }
 
-/** Checks the contents of a JSON or .db backup. One bad record refuses them all. */
+/** Checks the contents of a JSON or .db backup, of any version so far. One bad record refuses them all. */
 export async function validateBackup(
   contents: unknown,
   onProgress?: OnProgress,
 ): Promise<Backup> {
-  const header = tagged.safeParse(contents);
-  if (!header.success) throw new AppError("not-a-backup");
-  assertBackupVersion(header.data.schemaVersion);
+  const header = tagged.safeParse(contents).data;
+  if (!header) throw new AppError("not-a-backup");
+  const { schemaVersion } = header;
+  assertBackupVersion(schemaVersion);
+  if (!canHold(schemaVersion, "categoryBudgets")) header.categoryBudgets = [];
 
-  const { data: envelope, error } = envelopeSchema.safeParse(contents);
-  if (error) {
-    throw new AppError("backup-damaged", { detail: `${firstFault(error)}.` });
+  const parsed = envelopeSchema.safeParse(header);
+  if (parsed.error) {
+    throw new AppError("backup-damaged", {
+      detail: `Its ${firstFault(parsed.error)}.`,
+    });
   }
-  assertExpenseCount(envelope.expenses.length);
+  const envelope = parsed.data;
+  for (const kind of RECORD_KINDS) assertCount(kind, envelope[kind].length);
 
+  const upgrade = upgraderFrom(schemaVersion);
   const advance = trackProgress(countRecords(envelope), onProgress);
   async function validateAll<T>(
     kind: RecordKind,
-    unchecked: unknown[],
-    rules: z.ZodType<T>,
+    schema: z.ZodType<T>,
   ): Promise<T[]> {
     const valid: T[] = [];
-    for (const batch of chunks(unchecked, BATCH_SIZE)) {
+    for (const batch of chunks(envelope[kind], BATCH_SIZE)) {
       if (valid.length > 0) await letScreenDraw();
       for (const record of batch) {
-        const result = rules.safeParse(record);
+        const result = schema.safeParse(upgrade(record));
         if (!result.success) {
           throw refusal(kind, valid.length, record, firstFault(result.error));
         }
@@ -147,26 +127,30 @@ export async function validateBackup(
     return valid;
   }
 
-  const records: Records = {
-    categories: await validateAll(
-      "categories",
-      envelope.categories,
-      categorySchema,
+  const categories = await validateAll("categories", categorySchema);
+  const backup: Backup = {
+    ...envelope,
+    schemaVersion,
+    categories: canHold(schemaVersion, "icon")
+      ? categories
+      : categories.map(withStarterIcon),
+    events: await validateAll(
+      "events",
+      eventSchema.extend({ currencySymbol: optionalSymbol }),
     ),
-    events: await validateAll("events", envelope.events, eventSchema),
-    expenses: await validateAll("expenses", envelope.expenses, expenseSchema),
-    deletions: await validateAll(
-      "deletions",
-      envelope.deletions,
-      deletionSchema,
-    ),
+    expenses: await validateAll("expenses", expenseSchema),
+    deletions: await validateAll("deletions", deletionSchema),
+    categoryBudgets: await validateAll("categoryBudgets", categoryBudgetSchema),
   };
-  assertLinks(records);
+  assertLinks(backup);
 
-  // An unknown category is no reason to refuse an expense: it becomes uncategorised.
-  const labelOf = labelsFrom(records.categories);
-  for (const expense of records.expenses) {
+  // An unknown category is no reason to refuse a file. It counts as deleted.
+  const labelOf = labelsFrom(categories);
+  for (const expense of backup.expenses) {
     expense.categoryId = labelOf(expense.categoryId).id;
   }
-  return { ...envelope, ...records };
+  const categoryBudgets = backup.categoryBudgets.filter(
+    ({ categoryId }) => labelOf(categoryId).id !== null,
+  );
+  return { ...backup, categoryBudgets };
 }

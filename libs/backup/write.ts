@@ -6,28 +6,25 @@ import {
   type OnProgress,
 } from "../progress";
 import { SCHEMA_VERSION, type Records } from "../records";
-import { countRecords, RECORD_KINDS } from "../repository";
+import { assertCount, countRecords, RECORD_KINDS } from "../repository";
 import { FORMAT_TAG, type Backup } from "./format";
 
-/** One event, its expenses and deletions, and the categories that those expenses use. */
-export function recordsOfEvent(records: Records, eventId: string): Records {
-  const expenses = records.expenses.filter(
-    (expense) => expense.eventId === eventId,
-  );
-  const used = new Set(expenses.map((expense) => expense.categoryId));
-  return {
-    categories: records.categories.filter(({ id }) => used.has(id)),
-    events: records.events.filter(({ id }) => id === eventId),
-    expenses,
-    deletions: records.deletions.filter(
-      (deletion) => deletion.eventId === eventId,
+/** Leaves out the categories that nothing uses, which a shared event must not give away. */
+export function withUsedCategories(records: Records): Records {
+  const used = new Set(
+    [...records.expenses, ...records.categoryBudgets].map(
+      ({ categoryId }) => categoryId,
     ),
+  );
+  return {
+    ...records,
+    categories: records.categories.filter(({ id }) => used.has(id)),
   };
 }
 
 /** The text of a JSON backup, with one record to a line. */
 export async function backupToJson(
-  backup: Backup,
+  backup: Omit<Backup, "schemaVersion">,
   onProgress?: OnProgress,
 ): Promise<string> {
   const { exportedAt, currencySymbol, scope } = backup;
@@ -44,6 +41,7 @@ export async function backupToJson(
 
   const advance = trackProgress(countRecords(backup), onProgress);
   for (const kind of RECORD_KINDS) {
+    assertCount(kind, backup[kind].length);
     const batches: string[] = [];
     for (const batch of chunks<unknown>(backup[kind], BATCH_SIZE)) {
       if (batches.length > 0) await letScreenDraw();

@@ -1,4 +1,4 @@
-import { STARTER_CATEGORIES } from "../categories";
+import { STARTER_CATEGORIES } from "../categories/categories";
 import { DEFAULT_SETTINGS } from "../records";
 import type { Changes } from "../repository";
 

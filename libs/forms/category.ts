@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { categoryFinder } from "../categories";
+import { categoryFinder } from "../categories/categories";
 import {
   categorySchema,
   RESERVED_NAME,

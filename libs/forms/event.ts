@@ -1,23 +1,22 @@
 import * as z from "zod";
 import type { Money } from "../money/money";
-import { eventSchema, noteSchema, type BudgetEvent } from "../records";
+import { eventSchema, type BudgetEvent, type EventFields } from "../records";
+import { noteSchema } from "../values";
 import { asTyped, typedAmount, typedName, type Typed } from "./typed";
 
-export type EventFields = Pick<
-  BudgetEvent,
-  "name" | "type" | "budgetMinor" | "date" | "note"
->;
 type EventInput = Typed<EventFields, "budgetMinor" | "note">;
 
 export function eventFormSchema(
   money: Money,
 ): z.ZodType<EventFields, EventInput> {
-  const { name, type, date } = eventSchema.shape;
+  const { name, type, currencySymbol, date, days } = eventSchema.shape;
   return z.object({
     name: typedName(name),
     type,
     budgetMinor: typedAmount(money).transform((minor) => minor ?? 0),
+    currencySymbol,
     date: date.unwrap(),
+    days: days.unwrap(),
     note: noteSchema,
   });
 }
@@ -30,7 +29,9 @@ export function eventInput(
     name: event?.name ?? "",
     type: event?.type ?? "other",
     budgetMinor: asTyped(event?.budgetMinor || null, money),
+    currencySymbol: money.symbol,
     date: event?.date ?? null,
+    days: event?.days ?? null,
     note: event?.note ?? "",
   };
 }

@@ -1,23 +1,24 @@
 import * as z from "zod";
 import type { Money } from "../money/money";
-import { expenseSchema, noteSchema, type Expense } from "../records";
+import { expenseSchema, type Expense, type ExpenseFields } from "../records";
+import { noteSchema } from "../values";
 import { categoryNameSchema } from "./category";
 import { asTyped, typedAmount, typedName, type Typed } from "./typed";
 
-export type ExpenseFields = Omit<
-  Expense,
-  "id" | "eventId" | "createdAt" | "updatedAt"
+export type ExpenseFormFields = Omit<
+  ExpenseFields,
+  "kind" | "paidMinor" | "dueDate"
 > & {
   /** The name under "New category". Null while that field is closed. */
   newCategory: string | null;
 };
-export type ExpenseInput = Typed<ExpenseFields, "amountMinor" | "note">;
+export type ExpenseInput = Typed<ExpenseFormFields, "amountMinor" | "note">;
 
 const NOT_ABOVE_ZERO = "Enter an amount above zero";
 
 export function expenseFormSchema(
   money: Money,
-): z.ZodType<ExpenseFields, ExpenseInput> {
+): z.ZodType<ExpenseFormFields, ExpenseInput> {
   const { name, categoryId, date } = expenseSchema.shape;
   return z.object({
     name: typedName(name),

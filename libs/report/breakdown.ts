@@ -1,4 +1,4 @@
-import type { CategoryLabel, LabelOf } from "../categories";
+import type { CategoryLabel, LabelOf } from "../categories/categories";
 import { ascending } from "../collections";
 import { proportion, sumOf, sumsBy } from "../money/totals";
 import type { Expense } from "../records";

@@ -1,5 +1,5 @@
 import { unparse } from "papaparse";
-import type { LabelOf } from "../categories";
+import type { LabelOf } from "../categories/categories";
 import type { Expense } from "../records";
 
 /** Without it, Excel reads the file in the system's legacy encoding. */

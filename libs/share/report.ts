@@ -1,4 +1,4 @@
-import type { CategoryLabel, LabelOf } from "../categories";
+import type { CategoryLabel, LabelOf } from "../categories/categories";
 import type { Day, DayNames } from "../days";
 import { typeAndDate } from "../event-types";
 import {

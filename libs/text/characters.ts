@@ -20,3 +20,12 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 export function isolated(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
+
+/** At most `max` characters, the last of them an ellipsis if any were cut. */
+export function shortened(text: string, max: number): string {
+  if (fitsLength(text, max)) return text;
+  return `${[...text.slice(0, max * 2)]
+    .slice(0, max - 1)
+    .join("")
+    .trimEnd()}…`;
+}

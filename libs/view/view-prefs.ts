@@ -1,6 +1,7 @@
 import type * as z from "zod";
 import type { KeyValueStore } from "../ports";
-import type { Changes } from "../repository";
+import { readPreference } from "../preferences";
+import { removes, type Changes } from "../repository";
 import { filterSchema, NO_FILTER } from "./filter";
 import { sortSchema } from "./sort";
 
@@ -16,19 +17,16 @@ export const DEFAULT_VIEW: ViewPrefs = {
 
 const KEY_PREFIX = "viewprefs:";
 
-/** A value that is absent, unreadable or malformed gives the defaults. */
-export async function readViewPrefs(
+export function readViewPrefs(
   store: KeyValueStore,
   eventId: string,
 ): Promise<ViewPrefs> {
-  try {
-    const stored = await store.getItem(KEY_PREFIX + eventId);
-    return stored === null
-      ? DEFAULT_VIEW
-      : viewPrefsSchema.parse(JSON.parse(stored));
-  } catch {
-    return DEFAULT_VIEW;
-  }
+  return readPreference(
+    store,
+    KEY_PREFIX + eventId,
+    viewPrefsSchema,
+    DEFAULT_VIEW,
+  );
 }
 
 export function writeViewPrefs(
@@ -39,13 +37,23 @@ export function writeViewPrefs(
   return store.setItem(KEY_PREFIX + eventId, JSON.stringify(prefs));
 }
 
-/** Forgets the preferences of the events that a write removed. */
+/** The events that have stored preferences, and that a write removes. */
+export async function eventsLosingViews(
+  store: KeyValueStore,
+  changes: Changes,
+): Promise<string[]> {
+  if (!changes.clear && !changes.remove?.events) return [];
+  return (await store.getAllKeys())
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length))
+    .filter((eventId) => removes(changes, "events", eventId));
+}
+
 export async function pruneViewPrefs(
   store: KeyValueStore,
-  { clear, remove }: Changes,
+  changes: Changes,
 ): Promise<void> {
-  const keys = clear
-    ? (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
-    : (remove?.events ?? []).map((eventId) => KEY_PREFIX + eventId);
-  for (const key of keys) await store.removeItem(key);
+  for (const eventId of await eventsLosingViews(store, changes)) {
+    await store.removeItem(KEY_PREFIX + eventId);
+  }
 }

@@ -14,8 +14,8 @@ export function servicesOn(openStorage) {
     hasher: fakeHasher(),
     files: {
       pick: jest.fn(),
-      share: jest.fn(),
-      sharePdf: jest.fn(),
+      share: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
       clearCache: jest.fn(async () => {}),
     },
     appSwitcher: { setHidden: jest.fn(async () => {}) },

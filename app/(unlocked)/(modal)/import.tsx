@@ -25,7 +25,7 @@ export default function ImportRoute(): ReactNode {
     );
   }
   return device.data ? (
-    <ImportPreview staged={staged} device={device.data} />
+    <ImportPreview staged={staged} records={device.data} />
   ) : (
     <QueryFallback query={device} />
   );

@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 import { anyRecords } from "@/test/arbitraries";
 import {
   aBackup,
+  aBudget,
   aCategory,
   aDeletion,
-  aFirstLaunch,
   anEvent,
   anExpense,
   EVENT_ID,
@@ -12,35 +12,16 @@ import {
   someRecords,
   uuid,
 } from "@/test/builders";
-import { fakeClock } from "@/test/fakes";
+import { exportJson, importInto, merging, phoneWith } from "@/test/phones";
 import { installWith } from "@/test/sqlite";
-import { importInto, phones, phoneWith } from "@/test/two-phones";
-import { deletionOf } from "../../changes/expenses";
-import { stampsFor } from "../../changes/stamps";
+import { categoryFinder, labelsFrom } from "../../categories/categories";
+import { edited } from "../../changes/stamps";
+import { reverting } from "../../changes/undo";
 import { byId } from "../../collections";
-import { planMerge } from "../plan";
-import { backupToJson, recordsOfEvent } from "../write";
+import { RECORD_KINDS } from "../../repository";
+import { validateBackup } from "../validate";
 
-const shareEvent = async ({ repository }) =>
-  backupToJson(
-    aBackup({
-      ...recordsOfEvent(await repository.records(), EVENT_ID),
-      scope: "event",
-    }),
-  );
-
-const merging =
-  (now, keepAll = false) =>
-  (device, backup) => {
-    const keep = new Set(
-      keepAll
-        ? [...device.expenses, ...backup.expenses].map(({ id }) => id)
-        : [],
-    );
-    return planMerge(device, backup, { keep, symbol: null }, now);
-  };
-
-it("merges twice as it merges once", async () => {
+it("merges twice as it merges once, and can be undone", async () => {
   const sameIds = (records) => ({
     ...records,
     expenses: records.expenses.map((expense, index) => ({
@@ -58,6 +39,16 @@ it("merges twice as it merges once", async () => {
         expect(await importInto(device, aBackup(theirs), merging(NOW))).toEqual(
           once,
         );
+
+        const { changes } = merging(NOW)(
+          mine,
+          await validateBackup(aBackup(theirs)),
+        );
+        await device.repository.write(reverting(changes, mine));
+        const undone = await device.repository.records();
+        for (const kind of RECORD_KINDS) {
+          expect(new Set(undone[kind])).toEqual(new Set(mine[kind]));
+        }
       },
     ),
   );
@@ -80,104 +71,166 @@ it("shares one event, and nothing of any other", async () => {
       deletions: [aDeletion(other)],
     },
   });
-  expect(JSON.parse(await shareEvent(device))).toEqual(
+  expect(JSON.parse(await exportJson(device, EVENT_ID))).toEqual(
     aBackup({ ...shared, scope: "event" }),
   );
 });
 
-describe("two phones with clocks that disagree", () => {
-  const STEPS = {
-    add: ({ now, value, categoryId }) => ({
+describe("two organisers who each change something, and then swap files", () => {
+  const [food, transport, venue, decor] = [
+    "Food & Drink",
+    "Transport",
+    "Venue",
+    "Decor",
+  ].map((name) => aCategory({ name }));
+  const cake = anExpense({ amountMinor: 90_00 });
+  const band = anExpense({ name: "Band", paidMinor: 0 });
+  const tea = anExpense({ name: "Tea", categoryId: food.id });
+  const taxi = anExpense({ name: "Taxi", categoryId: transport.id });
+
+  const edit =
+    (kind, { id }, fields) =>
+    (records, now) => ({
+      put: { [kind]: [edited(byId(records[kind]).get(id), fields, now)] },
+    });
+  const budgetFor =
+    ({ name }) =>
+    ({ categories }, now) => ({
       put: {
-        expenses: [
-          anExpense({
-            amountMinor: value,
-            categoryId,
-            ...stampsFor(undefined, now),
+        categoryBudgets: [
+          aBudget(categoryFinder(categories)(name), {
+            updatedAt: now.toISOString(),
           }),
         ],
       },
-    }),
-    edit: ({ now, value, expense }) =>
-      expense && {
-        put: {
-          expenses: [
-            { ...expense, amountMinor: value, ...stampsFor(expense, now) },
-          ],
-        },
-      },
-    delete: ({ now, expense }) => expense && deletionOf(expense, now),
-    rebudget: ({ now, value, event }) => ({
-      put: {
-        events: [{ ...event, budgetMinor: value, ...stampsFor(event, now) }],
-      },
-    }),
-    dropCategory: ({ categoryId }) =>
-      categoryId && { remove: { categories: [categoryId] } },
-  };
-  const anyHistory = fc.array(
-    fc.record({
-      side: fc.nat(1),
-      step: fc.constantFrom(...Object.keys(STEPS), "receive", "receiveAndKeep"),
-      value: fc.integer({ min: 1, max: 99 }),
-      wait: fc.constantFrom(0, 1, 5000, -9000),
-    }),
-    { maxLength: 40, size: "max" },
-  );
-  const shown = ({ events, expenses, deletions }) => [
-    events,
-    byId(expenses.map(({ categoryId, ...rest }) => rest)),
-    byId(deletions),
-  ];
+    });
 
-  it("show the same expenses once they have swapped files", async () => {
-    await fc.assert(
-      fc.asyncProperty(
-        anyHistory,
-        fc.constantFrom(0, 1, -3_600_000, 86_400_000 * 400),
-        async (history, skew) => {
-          const clocks = [
-            fakeClock(),
-            fakeClock(new Date(NOW.getTime() + skew)),
-          ];
-          const start = someRecords({ expenses: [anExpense(), anExpense()] });
-          for (const side of [0, 1]) {
-            await phoneWith(side, { ...start, ...aFirstLaunch().put });
-          }
-
-          for (const { side, step, value, wait } of history) {
-            clocks[side].advance(wait);
-            const now = clocks[side].now();
-            if (step in STEPS) {
-              const { events, expenses, categories } =
-                await phones[side].repository.records();
-              const picked = {
-                event: events[0],
-                expense: expenses[value % expenses.length],
-                categoryId: categories[value % 7]?.id ?? null,
-              };
-              await phones[side].repository.write(
-                STEPS[step]({ now, value, ...picked }) ?? {},
-              );
-            } else {
-              await importInto(
-                phones[side],
-                await shareEvent(phones[1 - side]),
-                merging(now, step === "receiveAndKeep"),
-              );
-            }
-          }
-
-          const files = await Promise.all(phones.map(shareEvent));
-          const [a, b] = await Promise.all(
-            phones.map((phone, side) =>
-              importInto(phone, files[1 - side], merging(clocks[side].now())),
-            ),
-          );
-          expect(shown(a)).toEqual(shown(b));
-        },
-      ),
+  /** B has the same category names under ids of its own, and makes its change later. */
+  async function swapAfter(...changes) {
+    const categories = [food, transport, venue, decor];
+    const a = await phoneWith(
+      0,
+      someRecords({
+        categories,
+        expenses: [cake, band, tea, taxi],
+        categoryBudgets: [aBudget(food)],
+      }),
     );
+    const b = await phoneWith(1, {
+      categories: categories.map(({ name }) => aCategory({ name })),
+    });
+    await importInto(b, await exportJson(a, EVENT_ID), merging(NOW));
+
+    for (const [side, { repository }] of [a, b].entries()) {
+      const now = new Date(NOW.getTime() + side * 1000);
+      await repository.write(
+        changes[side]?.(await repository.records(), now) ?? {},
+      );
+    }
+    const [fromA, fromB] = [
+      await exportJson(a, EVENT_ID),
+      await exportJson(b, EVENT_ID),
+    ];
+    return [
+      await importInto(a, fromB, merging(NOW)),
+      await importInto(b, fromA, merging(NOW)),
+    ];
+  }
+
+  it.each([
+    ["events", anEvent(), { budgetMinor: 5000_00 }, { note: "Parking" }],
+    ["expenses", cake, { amountMinor: 450_00 }, { note: "Lemon" }],
+    ["expenses", band, { paidMinor: 10_00 }, { name: "Quartet" }],
+    ["expenses", cake, { amountMinor: 450_00 }, { amountMinor: 120_00 }],
+  ])(
+    "both end with the later edit of each field (%#)",
+    async (kind, record, first, second) => {
+      for (const records of await swapAfter(
+        edit(kind, record, first),
+        edit(kind, record, second),
+      )) {
+        expect(byId(records[kind]).get(record.id)).toMatchObject({
+          ...first,
+          ...second,
+        });
+      }
+    },
+  );
+
+  it("both end with each one's category budget", async () => {
+    for (const { categories, categoryBudgets } of await swapAfter(
+      budgetFor(venue),
+      budgetFor(decor),
+    )) {
+      const names = categoryBudgets.map(
+        ({ categoryId }) => labelsFrom(categories)(categoryId).name,
+      );
+      expect(names.sort()).toEqual(["Decor", "Food & Drink", "Venue"]);
+    }
+  });
+
+  it("a renamed category keeps its expenses and its budget, and gets no twin", async () => {
+    const catering = { ...food, name: "Catering" };
+    const [a] = await swapAfter(
+      () => ({ put: { categories: [catering] } }),
+      edit("expenses", tea, { amountMinor: 4_00 }),
+    );
+    expect(a).toMatchObject({
+      categories: [catering, transport, venue, decor],
+      categoryBudgets: [aBudget(food)],
+    });
+    expect(byId(a.expenses).get(tea.id)).toMatchObject({
+      amountMinor: 4_00,
+      categoryId: food.id,
+    });
+  });
+
+  it("a deleted category stays deleted", async () => {
+    const [a] = await swapAfter(() => ({
+      remove: { categories: [transport.id] },
+    }));
+    expect(a.categories).toEqual([food, venue, decor]);
+    expect(byId(a.expenses).get(taxi.id).categoryId).toBeNull();
+  });
+});
+
+describe("a later file", () => {
+  const cake = anExpense();
+  const unpaid = edited(
+    cake,
+    { paidMinor: 0, name: "Tart" },
+    new Date("2027-01-05"),
+  );
+  const later = {
+    note: "Ask about parking",
+    updatedAt: "2027-01-06T10:00:00.000Z",
+  };
+  const mergeIn = async (fields) =>
+    (
+      await importInto(
+        await phoneWith(0, someRecords({ expenses: [unpaid] })),
+        aBackup(fields),
+        merging(NOW),
+      )
+    ).expenses[0];
+
+  it("of version 1 changes only the fields that it can hold", async () => {
+    expect(
+      await mergeIn({ schemaVersion: 1, expenses: [{ ...cake, ...later }] }),
+    ).toMatchObject({
+      ...later,
+      name: "Cake",
+      paidMinor: 0,
+    });
+  });
+
+  it("whose stamps an editor left behind wins every field", async () => {
+    const stale = {
+      ...cake,
+      ...later,
+      stamps: { date: "2027-01-03T00:00:00.000Z" },
+    };
+    expect(await mergeIn({ expenses: [stale] })).toEqual({ ...cake, ...later });
   });
 });
 

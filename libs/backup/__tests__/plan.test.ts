@@ -1,34 +1,107 @@
 import {
   aBackup,
+  aBudget,
   aCategory,
   aDeletion,
   aFirstLaunch,
   anEvent,
   anExpense,
   EARLIER,
+  EVENT_ID,
   NOW,
   someRecords,
   uuid,
 } from "@/test/builders";
+import { merging } from "@/test/phones";
 import { installWith } from "@/test/sqlite";
+import { edited } from "../../changes/stamps";
+import { createMoney } from "../../money/money";
 import { describePlan, describeResult } from "../describe";
-import { modesFor, planMerge, planReplace, symbolsClash } from "../plan";
+import { describeDifference, describeTotals } from "../describe-difference";
+import { firstChoices, modesFor, planMerge, planReplace } from "../plan";
+import { previewLines } from "../preview-lines";
 import { validateBackup } from "../validate";
 
 const LATER = "2027-01-05T00:00:00.000Z";
 const cake = anExpense();
 
-async function merge(mine, theirs, keep = []) {
+async function merge(mine, theirs, keep = [], skip = []) {
   const { repository } = await installWith(someRecords(mine));
-  const plan = planMerge(
-    await repository.records(),
+  const plan = merging(NOW, { keep, skip })(
+    { ...(await repository.records()), currencySymbol: "£" },
     await validateBackup(aBackup(theirs)),
-    { keep: new Set(keep), symbol: null },
-    NOW,
   );
   await repository.write(plan.changes);
   return { plan, ...(await repository.records()) };
 }
+
+function previewOf({ events }, unfolded = []) {
+  const money = createMoney({ tag: "en-US" }, "$");
+  const wording = {
+    money,
+    moneyBefore: money,
+    labelOf: () => aCategory(),
+    nameDay: String,
+  };
+  return previewLines(events, unfolded).map((line) => {
+    if (line.type === "fold") return `${line.hidden} more`;
+    return line.type === "heading"
+      ? describeTotals(line.of, wording).join("")
+      : Object.values(describeDifference(line.difference, wording)).join(": ");
+  });
+}
+
+it("names each change with its old and new value, and folds a long list", async () => {
+  const [taxi, music] = [
+    anExpense({ name: "Taxi", updatedAt: LATER }),
+    aCategory(),
+  ];
+  const { plan } = await merge(
+    {
+      categories: [music],
+      expenses: [cake],
+      deletions: [aDeletion({ id: taxi.id, deletedAt: EARLIER })],
+    },
+    {
+      categories: [music],
+      events: [edited(anEvent(), { budgetMinor: 100_00 }, NOW)],
+      expenses: [
+        ...Array.from({ length: 9 }, () => anExpense({ name: "Tea" })),
+        taxi,
+        edited(cake, { paidMinor: 10_00, note: "Lemon" }, NOW),
+      ],
+      categoryBudgets: [aBudget(music)],
+    },
+  );
+  expect(previewOf(plan)).toEqual([
+    "Remaining $970.00 → Over by $230.00",
+    "Budget: $1,000.00 → $100.00",
+    "Budget for Music: none → $200.00",
+    "Cake · 2027-01-02: Paid: in full → $10.00\nNote: none → “Lemon”",
+    "Taxi · 2027-01-02: $30.00, brought back, since it was changed after you deleted it",
+    ...Array(4).fill("Tea · 2027-01-02: $30.00"),
+    "5 more",
+  ]);
+  expect(previewOf(plan, [`${EVENT_ID} added`])).toHaveLength(14);
+});
+
+it("leaves out an unticked event, with all that only it needs", async () => {
+  const [trip, music] = [anEvent({ id: uuid(2) }), aCategory()];
+  const ofTrip = { eventId: trip.id, categoryId: music.id };
+  const { plan, ...merged } = await merge(
+    { events: [] },
+    {
+      categories: [music],
+      events: [anEvent(), trip],
+      expenses: [cake, anExpense(ofTrip)],
+      deletions: [aDeletion({ eventId: trip.id })],
+      categoryBudgets: [aBudget(music, ofTrip)],
+    },
+    [],
+    [trip.id],
+  );
+  expect(merged).toEqual(someRecords({ expenses: [cake] }));
+});
 
 describe("merging a co-organiser's file", () => {
   const mine = aFirstLaunch().put.categories;
@@ -72,8 +145,10 @@ describe("merging a co-organiser's file", () => {
       { name: "Flowers" },
       { name: "Hall", categoryId: mine[0].id },
     ]);
-    expect(plan.totals).toMatchObject([
-      { name: "Garden wedding", beforeMinor: 610_00, afterMinor: 815_00 },
+    expect(previewOf(plan)).toEqual([
+      "Remaining $390.00 → $185.00",
+      "Cake · 2027-01-02: $30.00 → $35.00",
+      "Hall · 2027-01-02: $200.00",
     ]);
     expect(describePlan(plan)).toBe("Adds 1 expense. Updates 1 expense.");
   });
@@ -133,7 +208,7 @@ describe("a deletion", () => {
       expect(await mergeWith(deletedAt(LATER))).toMatchObject({
         expenses: [],
         ...deletedAt(LATER),
-        plan: { disputed: [{ expense: cake, deletedBy }] },
+        plan: { events: [{ differences: [{ expense: cake, deletedBy }] }] },
       });
     });
 
@@ -141,7 +216,6 @@ describe("a deletion", () => {
       expect(await mergeWith(deletedAt(EARLIER))).toMatchObject({
         ...present,
         deletions: [],
-        plan: { disputed: [] },
       });
     });
 
@@ -149,9 +223,15 @@ describe("a deletion", () => {
       expect(
         await mergeWith(deletedAt("2030-01-01T00:00:00.000Z"), [cake.id]),
       ).toMatchObject({
-        expenses: [{ ...cake, updatedAt: "2030-01-01T00:00:00.001Z" }],
+        expenses: [
+          {
+            ...cake,
+            updatedAt: "2030-01-01T00:00:00.001Z",
+            stamps: { kept: "2030-01-01T00:00:00.001Z" },
+          },
+        ],
         deletions: [],
-        plan: { totals: [{ afterMinor: 30_00 }] },
+        plan: { events: [{ after: { spentMinor: 30_00 } }] },
       });
     });
   });
@@ -171,35 +251,44 @@ describe("a deletion", () => {
     expect(await merge({ events: [trip] }, present)).toMatchObject({
       events: [trip, anEvent()],
       ...present,
-      plan: { totals: [{ beforeMinor: null, afterMinor: 30_00 }] },
+      plan: { events: [{ before: null, after: { spentMinor: 30_00 } }] },
     });
   });
 });
 
 describe("the currency symbol", () => {
   const euros = aBackup({ currencySymbol: "€" });
-  const [used, empty] = [someRecords(), someRecords({ events: [] })];
-  const settingsAfterMerge = (device, symbol) =>
-    planMerge(device, euros, { keep: new Set(), symbol }, NOW).changes.settings;
+  const device = someRecords({ currencySymbol: "£" });
 
-  it("comes from the file on Replace, and on a Merge into an app with no events", () => {
-    expect(planReplace(used, euros).changes.settings).toEqual({
+  it("in Settings comes from the file on Replace, and never on Merge", () => {
+    expect(planReplace(device, euros).changes.settings).toEqual({
       currencySymbol: "€",
     });
     expect(
-      planReplace(used, aBackup({ currencySymbol: null })).changes.settings,
+      merging(NOW)({ ...device, events: [] }, euros).changes.settings,
     ).toBeUndefined();
-    expect(settingsAfterMerge(empty, null)).toEqual({ currencySymbol: "€" });
   });
 
-  it("must be chosen when the two differ", () => {
-    expect([
-      symbolsClash(used, "$", euros),
-      symbolsClash(used, "€", euros),
-      symbolsClash(empty, "$", euros),
-    ]).toEqual([true, false, false]);
-    expect(settingsAfterMerge(used, "$")).toEqual({ currencySymbol: "$" });
-  });
+  it.each([
+    ["€", "€"],
+    [null, "£"],
+  ])(
+    "of a new event from a version 1 file in %s is %s",
+    async (currencySymbol, taken) => {
+      const { events } = await merge(
+        { events: [anEvent({ currencySymbol: "¥" })] },
+        {
+          schemaVersion: 1,
+          currencySymbol,
+          events: [anEvent({ updatedAt: LATER }), anEvent({ id: uuid(2) })],
+        },
+      );
+      expect(events).toMatchObject([
+        { currencySymbol: "¥" },
+        { currencySymbol: taken },
+      ]);
+    },
+  );
 });
 
 it("refuses a merge that would pass the limit on expenses", () => {
@@ -209,7 +298,7 @@ it("refuses a merge that would pass the limit on expenses", () => {
   const { refusal } = planMerge(
     someRecords(half()),
     aBackup(half()),
-    { keep: new Set(), symbol: null },
+    { keep: new Set(), skip: new Set() },
     NOW,
   );
   expect(refusal.title).toContain("50,000 expenses");
@@ -218,9 +307,14 @@ it("refuses a merge that would pass the limit on expenses", () => {
 it("says what Replace removes", () => {
   expect(
     describePlan(
-      planReplace(someRecords({ expenses: [cake, anExpense()] }), aBackup()),
+      planReplace(
+        someRecords({ expenses: [cake, anExpense()] }),
+        aBackup({ expenses: [cake] }),
+      ),
     ),
-  ).toBe("Removes the 1 event and 2 expenses on this device first.");
+  ).toBe(
+    "Removes the 1 event and 2 expenses on this device first. 1 expense on this device is not in the file.",
+  );
 });
 
 it.each([
@@ -229,4 +323,7 @@ it.each([
   ["db", "all", ["replace"]],
 ])("offers a %s file of scope %s: %j", (kind, scope, modes) => {
   expect(modesFor({ kind, backup: { scope } })).toEqual(modes);
+  const preselected = (hasEvents) =>
+    firstChoices({ kind, backup: { scope } }, hasEvents).mode;
+  expect([true, false].map(preselected)).toEqual([modes[0], modes.at(-1)]);
 });

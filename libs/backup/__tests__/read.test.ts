@@ -8,6 +8,7 @@ import {
   uuid,
 } from "@/test/builders";
 import { explain } from "../../errors";
+import { MAX_RECORDS } from "../../limits";
 import { readBackup } from "../read";
 
 const food = aCategory({ name: "Food & Drink" });
@@ -50,7 +51,7 @@ it.each([
   expect(await read(content)).toEqual({
     ...clean,
     format: undefined,
-    schemaVersion: undefined,
+
     scope: "all",
   });
 });
@@ -66,13 +67,44 @@ it.each([
   "milk\neggs",
   '["milk", "eggs"]',
   "null",
-  JSON.stringify(clean).slice(0, 300),
+
   JSON.stringify({ ...clean, format: "other" }),
-  Buffer.from(JSON.stringify(withCake({ name: "Café" })), "latin1"),
+  Buffer.from("Café", "latin1"),
 ])("says that it is not a backup (%#)", async (content) => {
   expect((await refusalOf(content)).title).toBe(
     "File is not a backup from this app",
   );
+});
+
+it.each([
+  JSON.stringify(clean).slice(0, 300),
+  Buffer.from('{"format": "event-budget-backup", "name": "é').subarray(0, -1),
+])("calls a backup that was cut short damaged (%#)", async (content) => {
+  expect((await refusalOf(content)).title).toBe("Backup is damaged");
+});
+
+it("gives each new key its default, where it is absent or the file is version 1", async () => {
+  const { kind, paidMinor, dueDate, stamps, ...old } = cake;
+  for (const content of [
+    { ...clean, expenses: [old], categoryBudgets: undefined },
+    {
+      ...withCake({ kind: "food", paidMinor: 5 }),
+      schemaVersion: 1,
+      categoryBudgets: 7,
+    },
+  ]) {
+    expect(await read(content)).toMatchObject({
+      expenses: [cake],
+      categoryBudgets: [],
+    });
+  }
+});
+
+it("counts an unknown icon as none", async () => {
+  expect(
+    (await read({ ...clean, categories: [{ ...food, icon: "unicorn" }] }))
+      .categories,
+  ).toEqual([food]);
 });
 
 it("checks the version before the records", async () => {
@@ -80,7 +112,7 @@ it("checks the version before the records", async () => {
     (
       await refusalOf({
         format: clean.format,
-        schemaVersion: 2,
+        schemaVersion: 3,
         expenses: "new shape",
       })
     ).title,
@@ -89,45 +121,45 @@ it("checks the version before the records", async () => {
 
 it.each([
   [
-    "Expense 1 (“Cake”), eventId: Its event is not in the file.",
+    "Expense 1 (“Cake”), whose event is not in the file.",
     withCake({ eventId: uuid(404) }),
   ],
   [
-    "Expense 1 (“Cake”), date: Must be a real date, written YYYY-MM-DD.",
+    "Expense 1 (“Cake”), date: Must be a real date, written like 2027-06-12.",
     withCake({ date: "2027-02-30" }),
   ],
   [
-    "Expense 1 (“Cake”), amountMinor: Must be a whole number of cents.",
+    "Expense 1 (“Cake”), amount: Must be a whole number of cents.",
     withCake({ amountMinor: 30.5 }),
   ],
   [
-    "Expense 1 (“Cake”), amountMinor: Must be above zero.",
+    "Expense 1 (“Cake”), amount: Must be above zero.",
     withCake({ amountMinor: 0 }),
   ],
   [
-    "Expense 1 (“Cake”), updatedAt: Must be an ISO date and time with a time zone.",
+    "Expense 1 (“Cake”), time changed: Must be written like 2027-06-12T09:30:00Z.",
     withCake({ updatedAt: "soon" }),
   ],
   [
-    "Expense 1 (“Cake”), updatedAt: Must be within the years 0000 to 9999.",
+    "Expense 1 (“Cake”), time changed: Must be within the years 0000 to 9999.",
     withCake({ updatedAt: "9999-12-31T23:00:00-05:00" }),
   ],
   ["Expense 1, name: Must be text.", withCake({ name: undefined })],
   [
-    "Expense 2 (“Band”), id: Is repeated in the file.",
+    "Expense 2 (“Band”), reference: Is repeated in the file.",
     { ...clean, expenses: [cake, { ...cake, name: "Band" }] },
   ],
-  ["Expense 2, which has no fields.", { ...clean, expenses: [cake, null] }],
+  ["Expense 2, which is empty.", { ...clean, expenses: [cake, null] }],
   [
-    "Expense 1 (“Cake”), id: Is also listed as deleted.",
+    "Expense 1 (“Cake”), which is also listed as deleted.",
     { ...clean, deletions: [aDeletion({ id: cake.id })] },
   ],
   [
-    "Deletion 1, eventId: Its event is not in the file.",
+    "Deleted expense 1, whose event is not in the file.",
     { ...clean, deletions: [aDeletion({ eventId: uuid(404) })] },
   ],
   [
-    "Event 1 (“Garden wedding”), budgetMinor: Cannot be negative.",
+    "Event 1 (“Garden wedding”), budget: Cannot be negative.",
     { ...clean, events: [anEvent({ budgetMinor: -1 })] },
   ],
   [
@@ -135,18 +167,22 @@ it.each([
     { ...clean, categories: [food, aCategory({ name: "FOOD & DRINK" })] },
   ],
   [
-    "Category 1 (“Music”), colour: Must be a hex colour.",
+    "Category 1 (“Music”), colour: Must be written like #2F7DE1.",
     { ...clean, categories: [aCategory({ colour: "url(x)" })] },
   ],
-  ["events: Must be a list.", { ...clean, events: undefined }],
+  ["Its events: Must be a list.", { ...clean, events: undefined }],
 ])("refuses the file with: %s", async (detail, content) => {
   expect(await refusalOf(content)).toMatchObject({ detail });
 });
 
-it("refuses too many expenses before it looks at any", async () => {
-  expect(
-    (await refusalOf({ ...clean, expenses: Array(50_001).fill(0) })).title,
-  ).toContain("50,000 expenses");
+it.each([
+  ["expenses", "50,000 expenses"],
+  ["events", "10,000 events"],
+  ["categories", "2,000 categories"],
+  ["deletions", "500,000 notes of deleted expenses"],
+])("refuses too many %s before it looks at any", async (kind, limit) => {
+  const content = { ...clean, [kind]: Array(MAX_RECORDS[kind] + 1).fill(0) };
+  expect((await refusalOf(content)).title).toContain(limit);
 });
 
 it("refuses a file over the limit without reading it, and lets go of it", async () => {

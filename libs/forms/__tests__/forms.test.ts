@@ -1,10 +1,10 @@
-import { aCategory, uuid } from "@/test/builders";
+import { aCategory, anEvent, uuid } from "@/test/builders";
 import { createMoney } from "../../money/money";
 import { NO_FILTER } from "../../view/filter";
 import { categoryFormSchema } from "../category";
 import { currencyFormSchema } from "../currency";
 import { errorsIn, isDirty } from "../edits";
-import { eventFormSchema } from "../event";
+import { eventFormSchema, eventInput } from "../event";
 import { expenseFormSchema } from "../expense";
 import { filterFormSchema } from "../filter";
 
@@ -21,10 +21,7 @@ const FORMS = {
       note: "",
     },
   ],
-  event: [
-    eventFormSchema(money),
-    { name: "Picnic", type: "other", budgetMinor: "5", date: null, note: "" },
-  ],
+  event: [eventFormSchema(money), eventInput(anEvent(), money)],
   category: [
     categoryFormSchema(aCategory({ name: "Food & Drink\u200b" }), [
       aCategory({ name: "Food & Drink" }),
@@ -33,7 +30,7 @@ const FORMS = {
     ]),
     { name: "Music", colour: "#12A594" },
   ],
-  currency: [currencyFormSchema, {}],
+  currency: [currencyFormSchema, { changesEvents: true }],
   filter: [
     filterFormSchema(money, []),
     { ...NO_FILTER, minMinor: "", maxMinor: "" },

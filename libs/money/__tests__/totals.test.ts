@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { anyAmount, anyExpenses, CATEGORIES } from "@/test/arbitraries";
 import { anExpense } from "@/test/builders";
-import { labelsFrom } from "../../categories";
+import { labelsFrom } from "../../categories/categories";
 import { slicesOf } from "../../report/breakdown";
 import { arcPath, arcsOf } from "../../report/donut";
 import { balanceOf, headlineInFull } from "../balance";

@@ -1,6 +1,6 @@
 import { parse } from "papaparse";
 import { aCategory, anEvent, anExpense } from "@/test/builders";
-import { labelsFrom } from "../../categories";
+import { labelsFrom } from "../../categories/categories";
 import { createDayNames } from "../../days";
 import { createMoney } from "../../money/money";
 import { expensesToCsv } from "../csv";

@@ -1,6 +1,6 @@
-import { byId } from "./collections";
-import { UNCATEGORISED, type Category } from "./records";
-import { foldCase, foldName } from "./text/fold";
+import { byId } from "../collections";
+import { UNCATEGORISED, type Category } from "../records";
+import { foldCase, foldName } from "../text/fold";
 
 export const SWATCHES = {
   Indigo: "#5B5BD6",
@@ -17,14 +17,15 @@ export const SWATCHES = {
   Brown: "#A18072",
 } as const;
 
-export const STARTER_CATEGORIES = [
-  { name: "Venue", colour: SWATCHES.Indigo },
-  { name: "Food & Drink", colour: SWATCHES.Orange },
-  { name: "Transport", colour: SWATCHES.Cyan },
-  { name: "Decor", colour: SWATCHES.Pink },
-  { name: "Gifts", colour: SWATCHES.Green },
-  { name: "Other", colour: SWATCHES.Brown },
-];
+export const STARTER_CATEGORIES: Pick<Category, "name" | "colour" | "icon">[] =
+  [
+    { name: "Venue", colour: SWATCHES.Indigo, icon: "landmark" },
+    { name: "Food & Drink", colour: SWATCHES.Orange, icon: "utensils" },
+    { name: "Transport", colour: SWATCHES.Cyan, icon: "bus" },
+    { name: "Decor", colour: SWATCHES.Pink, icon: "flower-2" },
+    { name: "Gifts", colour: SWATCHES.Green, icon: "gift" },
+    { name: "Other", colour: SWATCHES.Brown, icon: "shapes" },
+  ];
 
 /** A category, or the lack of one, as a screen shows it. */
 export type CategoryLabel = { id: string | null; name: string; colour: string };
@@ -66,6 +67,7 @@ export function categoryNamed(
       id: newId(),
       name,
       colour: leastUsedColour(categories),
+      icon: null,
       createdAt: now.toISOString(),
     }
   );
