@@ -1,14 +1,6 @@
-import {
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  isNotNull,
-  max,
-  sql,
-} from "drizzle-orm";
+import { count, eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
 import type { Settings } from "@/libs/records";
-import type { EventSummary, Overview } from "@/libs/repository";
+import { byLastUse, type EventSummary, type Overview } from "@/libs/repository";
 import { selectRows } from "./bulk";
 import type { Orm } from "./connection";
 import { categories, deletions, events, expenses, settings } from "./tables";
@@ -20,26 +12,44 @@ async function selectSettings(orm: Orm): Promise<Settings> {
   return row;
 }
 
-function selectEventSummaries(orm: Orm): Promise<EventSummary[]> {
-  const lastDeletion = orm
-    .select({ at: max(deletions.deletedAt) })
-    .from(deletions)
-    .where(eq(deletions.eventId, events.id));
-  const lastUsedAt = sql<string>`max(
-    ${events.updatedAt}, coalesce(${max(expenses.updatedAt)}, ''), coalesce(${lastDeletion}, '')
-  )`.as("lastUsedAt");
+// The same sums as `withCharges` in libs/money/event-totals.ts.
+const NET = sql`iif(kind = 'refund', -amountMinor, amountMinor)`;
+const OWN = sql`FROM ${expenses} WHERE eventId = ${events.id}`;
+const UNPAID = sql`${OWN} AND kind = 'expense' AND paidMinor < amountMinor`;
 
-  return orm
-    .select({
-      ...getTableColumns(events),
-      spentMinor: sql<number>`coalesce(sum(${expenses.amountMinor}), 0)`,
-      expenseCount: count(expenses.eventId),
-      lastUsedAt,
-    })
-    .from(events)
-    .leftJoin(expenses, eq(expenses.eventId, events.id))
-    .groupBy(events.id)
-    .orderBy(desc(lastUsedAt), events.id);
+const TOTALS = sql`(
+  SELECT json_object(
+    'expenseCount', count(*),
+    'spentMinor', coalesce(sum(${NET}), 0),
+    'toPayMinor', (SELECT coalesce(sum(amountMinor - paidMinor), 0) ${UNPAID}),
+    'spentByDay', json((SELECT json_group_object(day, net) FROM (
+      SELECT date AS day, sum(${NET}) AS net ${OWN}
+      AND ${events.days} IS NOT NULL AND date >= ${events.date}
+      AND julianday(date) - julianday(${events.date}) < ${events.days}
+      GROUP BY date HAVING net != 0
+    ))),
+    'dueByDay', json((SELECT json_group_object(dueDate, due) FROM (
+      SELECT dueDate, count(*) AS due ${UNPAID} AND dueDate IS NOT NULL GROUP BY dueDate
+    ))),
+    'lastUsedAt', max(
+      ${events.updatedAt},
+      coalesce(max(updatedAt), ''),
+      (SELECT coalesce(max(deletedAt), '') FROM ${deletions} WHERE eventId = ${events.id})
+    )
+  ) ${OWN}
+)`;
+
+async function selectEventSummaries(orm: Orm): Promise<EventSummary[]> {
+  const [stored, [[json] = ["{}"]]] = await Promise.all([
+    selectRows(orm, events),
+    orm.values<[string]>(
+      sql`SELECT json_group_object(id, json(${TOTALS})) FROM ${events}`,
+    ),
+  ]);
+  const totals = JSON.parse(json);
+  return stored
+    .map((event) => ({ ...event, ...totals[event.id] }))
+    .sort(byLastUse);
 }
 
 async function selectCategoryUse(orm: Orm): Promise<Record<string, number>> {

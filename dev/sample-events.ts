@@ -1,68 +1,96 @@
-import type { BudgetEvent } from "@/libs/records";
+import type { BudgetEvent, Expense } from "@/libs/records";
 
 type SampleExpense = [
   daysAgo: number,
   name: string,
   amountMinor: number,
   category: string | null,
-  note?: string,
+  more?: Partial<Pick<Expense, "note" | "kind" | "paidMinor">> & {
+    dueInDays?: number;
+  },
 ];
-type SampleEvent = Pick<
-  BudgetEvent,
-  "name" | "type" | "budgetMinor" | "note"
-> & { inDays: number | null; expenses: SampleExpense[] };
+type SampleEvent = Pick<BudgetEvent, "name" | "type" | "budgetMinor"> &
+  Partial<BudgetEvent> & {
+    inDays?: number;
+    budgets?: Record<string, number>;
+    expenses: SampleExpense[];
+  };
 
 export const SAMPLE_EVENTS: SampleEvent[] = [
   {
     name: "Garden wedding",
     type: "wedding",
     budgetMinor: 24_000_00,
-    inDays: 155,
+    inDays: 154,
     note: "About 110 guests",
+    budgets: {
+      "Food & Drink": 8000_00,
+      Venue: 9000_00,
+      Music: 2000_00,
+      Decor: 3000_00,
+    },
     expenses: [
-      [0, "Table linen", 312_40, "Decor", "Ivory, 14 tables"],
-      [0, "Cake tasting", 45_50, "Food & Drink"],
-      [1, "Flowers", 1480_00, "Decor", "Arch and bouquets"],
+      [0, "Table linen", 312_40, "Decor", { note: "Ivory, 14 tables" }],
+      [0, "Spare lanterns", 69_50, "Decor", { kind: "refund" }],
+      [1, "Band", 1800_00, "Music", { paidMinor: 400_00 }],
       [1, "Guest coach", 890_00, "Transport"],
-      [21, "Band", 1800_00, "Other"],
-      [21, "Guest favours", 264_00, "Gifts"],
-      [36, "Caterer, first payment", 4200_00, "Food & Drink"],
-      [48, "Marquee hire", 2000_00, "Venue"],
-      [75, "Garden deposit", 4500_00, "Venue", "Balance due a month before"],
+      [9, "Cake tasting", 45_50, "Food & Drink"],
+      [
+        21,
+        "Flowers",
+        1244_00,
+        "Decor",
+        { note: "Arch, bouquets and lanterns" },
+      ],
+      [
+        36,
+        "Caterer",
+        8700_00,
+        "Food & Drink",
+        { paidMinor: 4200_00, dueInDays: 140 },
+      ],
+      [
+        56,
+        "Garden and marquee",
+        8500_00,
+        "Venue",
+        { paidMinor: 4500_00, dueInDays: -5 },
+      ],
+    ],
+  },
+  {
+    name: "Japan",
+    type: "trip",
+    budgetMinor: 300_000_00,
+    currencySymbol: "¥",
+    inDays: -6,
+    days: 14,
+    expenses: [
+      [0, "Ramen", 1280_00, "Food & Drink"],
+      [0, "Metro card", 2000_00, "Transport"],
+      [1, "Guest house", 22_080_00, "Hotels", { note: "Two nights" }],
+      [1, "Coffee", 480_00, "Food & Drink"],
+      [2, "Coffee", 480_00, "Food & Drink"],
+      [3, "Tea bowls", 22_960_00, "Gifts"],
+
+      [6, "Hotel in Tokyo", 84_000_00, "Hotels"],
+      [30, "Rail pass", 50_000_00, "Transport"],
     ],
   },
   {
     name: "Birthday party",
     type: "party",
     budgetMinor: 800_00,
-    inDays: -1,
-    note: null,
+    inDays: -11,
     expenses: [
-      [1, "Taxi home", 29_00, "Transport"],
-      [1, "Drinks", 148_90, "Food & Drink"],
-      [2, "Buffet", 312_50, "Food & Drink"],
-      [3, "Balloons", 46_00, "Decor"],
-      [6, "Room hire", 350_00, "Venue"],
-    ],
-  },
-  {
-    name: "Lisbon trip",
-    type: "trip",
-    budgetMinor: 2200_00,
-    inDays: 64,
-    note: null,
-    expenses: [
-      [4, "Travel insurance", 38_00, null],
-      [9, "Apartment", 540_00, "Venue", "Four nights in Alfama"],
-      [12, "Flights", 418_60, "Transport"],
+      [12, "Buffet and drinks", 536_40, "Food & Drink"],
+      [16, "Room hire", 350_00, "Venue"],
     ],
   },
   {
     name: "Book club picnic",
     type: "gathering",
     budgetMinor: 0,
-    inDays: null,
-    note: null,
-    expenses: [[14, "Bread and cheese", 64_20, "Food & Drink"]],
+    expenses: [[14, "Bread and cheese", 64_20, null]],
   },
 ];

@@ -7,7 +7,7 @@ test("the sample events are kept apart from one's own", async ({
   await page.goto("/?data=sample");
   await app.item("Garden wedding").click();
   await page.reload();
-  await expect(app.summary).toContainText("$8,508.10");
+  await expect(app.summary).toContainText("$2,577.60");
 
   await page.goto("/?data=locked");
   await app.enterPin(PIN);

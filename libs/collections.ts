@@ -70,3 +70,10 @@ export function groupBy<T, Key>(
   }
   return groups;
 }
+
+export function sumBy<T>(
+  items: readonly T[],
+  valueOf: (item: T) => number,
+): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}

@@ -21,9 +21,13 @@ export function shiftDay(day: Day, days: number): Day {
   return dayOf(addDays(localNoon(day), days));
 }
 
+export function daysBetween(first: Day, last: Day): number {
+  return differenceInCalendarDays(localNoon(last), localNoon(first));
+}
+
 /** "in 155 days", "today", "3 days ago". */
 export function distanceTo(day: Day, today: Day): string {
-  const days = differenceInCalendarDays(localNoon(day), localNoon(today));
+  const days = daysBetween(today, day);
   const span = counted(Math.abs(days), "day");
   return (
     ["yesterday", "today", "tomorrow"][days + 1] ??

@@ -80,6 +80,8 @@ export type Locale = {
   /** A phone lets people choose marks other than those of its language. */
   decimalMark?: string | null;
   groupingMark?: string | null;
+  /** That of the phone's region. */
+  currencySymbol?: string | null;
 };
 
 /** The picker opens when it is mounted, under the field that it serves. */

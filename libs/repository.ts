@@ -1,6 +1,8 @@
+import { ascending } from "./collections";
 import { AppError } from "./errors";
 import type { Instant } from "./instants";
 import { MAX_RECORDS } from "./limits";
+import type { Totals } from "./money/event-totals";
 import type { OnProgress } from "./progress";
 import type {
   BudgetEvent,
@@ -22,12 +24,15 @@ export const RECORD_KINDS = [
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
-export type EventSummary = BudgetEvent & {
-  spentMinor: number;
-  expenseCount: number;
-  /** The latest change to the event or its expenses, deletions included. */
-  lastUsedAt: Instant;
-};
+export type EventSummary = BudgetEvent &
+  Totals & {
+    /** The latest change to the event or its expenses, deletions included. */
+    lastUsedAt: Instant;
+  };
+
+export function byLastUse(a: EventSummary, b: EventSummary): number {
+  return ascending(b.lastUsedAt, a.lastUsedAt) || ascending(a.id, b.id);
+}
 
 /** Everything that the screens need, short of the expenses themselves. */
 export type Overview = {

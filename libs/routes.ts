@@ -6,6 +6,9 @@ export const routes = {
   eventForm: (id?: string): string => `/event-form${id ? `?id=${id}` : ""}`,
   expenseForm: (eventId: string, id?: string): string =>
     `/expense-form?eventId=${eventId}${id ? `&id=${id}` : ""}`,
+  toPay: (eventId: string): string => `/to-pay?eventId=${eventId}`,
+  payment: (eventId: string, id: string): string =>
+    `/payment?eventId=${eventId}&id=${id}`,
   filter: (eventId: string): string => `/filter?eventId=${eventId}`,
   settings: "/settings",
   categories: "/categories",

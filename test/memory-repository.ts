@@ -1,9 +1,10 @@
 import { ascending, byId } from "@/libs/collections";
 import { AppError } from "@/libs/errors";
-import { sumOf } from "@/libs/money/totals";
+import { NO_TOTALS, withCharges } from "@/libs/money/event-totals";
 import { DEFAULT_SETTINGS } from "@/libs/records";
 import {
   assertCount,
+  byLastUse,
   countRecords,
   keyOf,
   RECORD_KINDS,
@@ -53,9 +54,7 @@ export function createMemoryRepository(): Repository {
       (record) => record.updatedAt ?? record.deletedAt,
     );
     return {
-      ...event,
-      spentMinor: sumOf(expenses),
-      expenseCount: expenses.length,
+      ...withCharges({ ...event, ...NO_TOTALS }, { added: expenses }),
       lastUsedAt: stamps.sort().at(-1),
     };
   }
@@ -68,12 +67,7 @@ export function createMemoryRepository(): Repository {
           categoryUse[categoryId] = (categoryUse[categoryId] ?? 0) + 1;
         }
       }
-      const events = records.events
-        .map(summarise)
-        .sort(
-          (a, b) =>
-            ascending(b.lastUsedAt, a.lastUsedAt) || ascending(a.id, b.id),
-        );
+      const events = records.events.map(summarise).sort(byLastUse);
       return { settings, events, categories: records.categories, categoryUse };
     },
     async records(eventId) {

@@ -95,7 +95,7 @@ export function PlanList({
     const last = lines[index + 1]?.of !== item.of;
     return (
       <View style={last && styles.eventEnd}>
-        <GroupSlice first={item.type === "heading"} last={last}>
+        <GroupSlice onCard first={item.type === "heading"} last={last}>
           {rowFor(item)}
         </GroupSlice>
       </View>

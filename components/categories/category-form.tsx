@@ -23,7 +23,7 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
     href: routes.categoryForm(category?.id),
     needs: { categories: category?.id },
     subject: ({ name }) => name,
-    schema: categoryFormSchema(start, categories),
+    schema: () => categoryFormSchema(start, categories),
     initial: { name: start.name, colour: start.colour },
   });
 

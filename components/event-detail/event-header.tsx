@@ -5,8 +5,7 @@ import { IconButton } from "@/components/ui/button";
 import { useViewport } from "@/components/ui/viewport";
 import { useServices } from "@/hooks/app/use-services";
 import { useToday } from "@/hooks/app/use-today";
-import { distanceTo } from "@/libs/days";
-import { typeAndDate } from "@/libs/event-types";
+import { describeEvent } from "@/libs/events/describe";
 import type { BudgetEvent } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { dotted } from "@/libs/text/words";
@@ -15,17 +14,22 @@ import { ShareSheet } from "./share-sheet";
 export function EventHeader({ event }: { event: BudgetEvent }): ReactNode {
   const { dayNames } = useServices();
   const { narrow } = useViewport();
-  const today = useToday();
+  const { type, dates, progress, distance } = describeEvent(
+    event,
+    dayNames,
+    useToday(),
+  );
   const [sharing, setSharing] = useState(false);
 
   return (
     <>
       <ScreenHeader
         title={event.name}
-        subtitle={dotted(
-          typeAndDate(event, dayNames),
-          !narrow && event.date && distanceTo(event.date, today),
-        )}
+        subtitle={
+          narrow
+            ? dotted(type, progress ?? dates)
+            : dotted(type, dates, progress ?? distance)
+        }
       >
         <IconButton
           icon="share"

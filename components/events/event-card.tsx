@@ -11,16 +11,20 @@ import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
 import { useReadAhead } from "@/hooks/data/use-expenses";
 import { useMoney } from "@/hooks/data/use-overview";
-import { typeAndDate } from "@/libs/event-types";
+import type { Day } from "@/libs/days";
+import { describeEvent } from "@/libs/events/describe";
 import {
   balanceOf,
   headline,
   headlineInFull,
   usedLabel,
 } from "@/libs/money/balance";
+import { overdueLabel } from "@/libs/money/event-totals";
+import { leftToday } from "@/libs/money/left-today";
 import type { EventSummary } from "@/libs/repository";
 import { routes } from "@/libs/routes";
-import { spoken } from "@/libs/text/words";
+import { dotted, spoken } from "@/libs/text/words";
+import { CardNote } from "./card-note";
 import { EVENT_ICONS } from "./event-icons";
 
 const TONES = { within: "text", over: "danger", "no-budget": "muted" } as const;
@@ -35,13 +39,20 @@ function Stat({ label, amount }: { label: string; amount: string }): ReactNode {
 
 export const EventCard = memo(function EventCard({
   event,
+  today,
 }: {
   event: EventSummary;
+  today: Day;
 }): ReactNode {
   const styles = useStyles();
   const money = useMoney(event.currencySymbol);
   useReadAhead(event);
-  const about = typeAndDate(event, useServices().dayNames);
+  const words = describeEvent(event, useServices().dayNames, today);
+  const about = dotted(words.type, words.progress ?? words.dates);
+  const daily = leftToday(event, today, money);
+  const toPay =
+    event.toPayMinor > 0 && `${money.format(event.toPayMinor)} to pay`;
+  const overdue = overdueLabel(event, today);
   const balance = balanceOf(event);
   const used = usedLabel(balance);
   const spent = money.format(event.spentMinor);
@@ -56,6 +67,9 @@ export const EventCard = memo(function EventCard({
         used,
         `Spent ${spent}`,
         budget && `Budget ${budget}`,
+        daily?.brief,
+        toPay,
+        overdue,
       )}
       onPress={() => router.navigate(routes.event(event.id))}
       style={styles.card}
@@ -93,6 +107,7 @@ export const EventCard = memo(function EventCard({
           key={event.id}
           label="Budget used"
           fraction={balance.fill}
+          solid={balance.paidFill}
           tone={balance.standing === "over" ? "danger" : "accent"}
         />
         <HStack spread wrap>
@@ -100,6 +115,10 @@ export const EventCard = memo(function EventCard({
           {budget && <Stat label="Budget" amount={budget} />}
         </HStack>
       </VStack>
+      {daily && (
+        <CardNote icon="sun" text={daily.brief} alarming={daily.over} />
+      )}
+      {toPay && <CardNote icon="clock" text={toPay} warning={overdue} />}
     </Tappable>
   );
 });

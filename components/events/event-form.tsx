@@ -1,25 +1,29 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { AmountInput } from "@/components/fields/amount-input";
 import { DayFields } from "@/components/fields/day-fields";
 import { DeleteRow } from "@/components/fields/delete-row";
 import { enterMovesOn, TextField } from "@/components/fields/field";
-import { FieldRow } from "@/components/fields/field-row";
 import { FormScreen } from "@/components/screen/form-screen";
 import { useServices } from "@/hooks/app/use-services";
 import { useDefaultSymbol, useMoney } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
 import { edited, newHistory } from "@/libs/changes/stamps";
-import { eventFormSchema, eventInput } from "@/libs/forms/event";
+import {
+  eventFormSchema,
+  eventInput,
+  type EventInput,
+} from "@/libs/forms/event";
+import { createMoney } from "@/libs/money/money";
 import type { BudgetEvent, EventFields } from "@/libs/records";
 import type { EventSummary } from "@/libs/repository";
 import { routes } from "@/libs/routes";
 import { counted } from "@/libs/text/words";
+import { BudgetFields } from "./budget-fields";
 import { TypeTiles } from "./type-tiles";
 import { useDeleteEvent } from "./use-delete-event";
 
 export function EventForm({ event }: { event?: EventSummary }): ReactNode {
-  const { clock, newId, commit } = useServices();
+  const { clock, newId, commit, locale } = useServices();
   const defaultSymbol = useDefaultSymbol();
   const money = useMoney(event?.currencySymbol ?? defaultSymbol);
   const deleteEvent = useDeleteEvent();
@@ -29,7 +33,8 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
     href: routes.eventForm(event?.id),
     needs: { events: event?.id },
     subject: ({ name }) => name,
-    schema: eventFormSchema(money),
+    schema: ({ currencySymbol }: EventInput) =>
+      eventFormSchema(createMoney(locale, currencySymbol)),
     initial: eventInput(event, money),
   });
   const { type } = form.values;
@@ -58,16 +63,13 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
         value={type}
         onChange={(chosen) => form.set({ type: chosen })}
       />
-      <FieldRow>
-        <AmountInput
-          symbol={money.symbol}
-          label="Budget"
-          placeholder={money.formatBare(0)}
-          enterKeyHint="done"
-          {...form.field("budgetMinor")}
-        />
-      </FieldRow>
-      <DayFields days={[{ label: "Date", ...form.dayField("date") }]} />
+      <BudgetFields form={form} />
+      <DayFields
+        days={[
+          { label: "Date", ...form.dayField("date") },
+          { label: "Last day", ...form.dayField("lastDay") },
+        ]}
+      />
       <TextField
         label="Note"
         placeholder="Optional"

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useListPadding } from "@/components/screen/screen";
+import { useToday } from "@/hooks/app/use-today";
 import { useEvents } from "@/hooks/data/use-overview";
 import type { EventSummary } from "@/libs/repository";
 import { BackupReminder } from "./backup-reminder";
@@ -11,6 +12,7 @@ import { ResumeOffers } from "./resume-offers";
 
 export function EventList(): ReactNode {
   const events = useEvents();
+  const today = useToday();
   const padding = useListPadding();
   const list = useRef<FlashListRef<EventSummary>>(null);
   const focused = useIsFocused();
@@ -29,7 +31,7 @@ export function EventList(): ReactNode {
       ref={list}
       data={events}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <EventCard event={item} />}
+      renderItem={({ item }) => <EventCard event={item} today={today} />}
       ListHeaderComponent={
         focused ? (
           <>

@@ -7,7 +7,7 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SIZE, SPACE } from "@/components/ui/tokens";
-import { EVENT_TYPE_NAMES } from "@/libs/event-types";
+import { EVENT_TYPE_NAMES } from "@/libs/events/describe";
 import { EVENT_TYPES, type EventType } from "@/libs/records";
 import { EVENT_ICONS } from "./event-icons";
 

@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useDeleteExpense } from "@/components/expenses/use-delete-expense";
+import { AmountField } from "@/components/fields/amount-field";
 import { enterMovesOn, TextField } from "@/components/fields/field";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Announcement } from "@/components/ui/announcement";
@@ -12,21 +13,25 @@ import { useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
 import { useForm } from "@/hooks/forms/use-form";
 import {
+  BLANK_EXPENSE,
   expenseFormSchema,
   expenseInput,
+  typedCharge,
   type ExpenseFormFields,
 } from "@/libs/forms/expense";
-import { sumOf } from "@/libs/money/totals";
-import type { BudgetEvent, Category, Expense } from "@/libs/records";
+import { withCharges } from "@/libs/money/event-totals";
+import type { Category, Expense } from "@/libs/records";
+import type { EventSummary } from "@/libs/repository";
 import { routes } from "@/libs/routes";
 import { dotted, quoted } from "@/libs/text/words";
-import { AmountField } from "./amount-field";
 import { CategoryField } from "./category-field";
 import { DayField } from "./day-field";
 import { NameSuggestions } from "./name-suggestions";
+import { Outcome } from "./outcome";
+import { PaymentField } from "./payment-field";
 import { useSaveExpense } from "./use-save-expense";
 
-type Props = { event: BudgetEvent; spending: Spending; expense?: Expense };
+type Props = { event: EventSummary; spending: Spending; expense?: Expense };
 
 export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
   const { newId } = useServices();
@@ -45,16 +50,19 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
     href: routes.expenseForm(event.id, expense?.id),
     needs: { events: event.id, expenses: expense?.id },
     subject: ({ name }) => dotted(name.trim(), event.name),
-    schema: expenseFormSchema(money),
-    initial: expenseInput(expense ?? { date: today, ...blank }, money),
+    schema: () => expenseFormSchema(money, expense),
+    initial: expenseInput(
+      expense ?? { ...BLANK_EXPENSE, date: today, ...blank },
+      money,
+    ),
   });
 
   const { id } = expense ?? blank;
   const { name, date } = form.values;
-  const othersMinor = useMemo(
-    () => sumOf(spending.expenses.filter((other) => other.id !== id)),
-    [spending.expenses, id],
-  );
+  const outcome = withCharges(event, {
+    removed: expense && [expense],
+    added: [typedCharge(form.values, money)],
+  });
 
   /** The category that was named but not yet added, if any, is saved along with its expense. */
   const newCategoryIn = ({
@@ -130,12 +138,9 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
           onPick={repeat}
         />
       </VStack>
-      <AmountField
-        money={money}
-        budgetMinor={event.budgetMinor}
-        othersMinor={othersMinor}
-        {...form.field("amountMinor")}
-      />
+      <AmountField money={money} {...form.field("amountMinor")}>
+        <Outcome event={outcome} today={today} />
+      </AmountField>
       <CategoryField form={form} />
       <DayField
         value={date}
@@ -143,6 +148,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
         error={form.errorOf("date")}
         onChange={(day) => form.set({ date: day })}
       />
+      <PaymentField form={form} money={money} />
       <TextField
         label="Note"
         placeholder="Optional"

@@ -30,9 +30,7 @@ export function useSaveExpense(
       : {
           id,
           eventId,
-          kind: "expense",
-          paidMinor: null,
-          dueDate: null,
+
           ...edits,
           ...newHistory(clock.now()),
         };

@@ -10,15 +10,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
 import { useListPadding } from "@/components/screen/screen";
-import { Figure } from "@/components/ui/figure";
-import { HStack, layout } from "@/components/ui/layout";
-import { Text } from "@/components/ui/text";
-import { SPACE } from "@/components/ui/tokens";
+import { ListHeading } from "@/components/ui/list-heading";
 import { useServices } from "@/hooks/app/use-services";
 import { useToday } from "@/hooks/app/use-today";
 import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
@@ -81,27 +77,19 @@ export function ExpenseList({
   }: ListRenderItemInfo<ListItem>): ReactElement {
     if (!isExpense(item)) {
       return (
-        <HStack
-          spread
-          wrap
-          accessible
-          role="heading"
-          style={[styles.heading, index > 0 && styles.laterHeading]}
-        >
-          <Text type="label" tone="muted" style={layout.shrink}>
-            {dayNames.brief(item.day, today)}
-          </Text>
-          <Figure type="label" tone="muted">
-            {money.format(item.subtotalMinor)}
-          </Figure>
-        </HStack>
+        <ListHeading
+          title={dayNames.brief(item.day, today)}
+          amount={money.format(item.subtotalMinor)}
+          first={index === 0}
+        />
       );
     }
     return (
       <ExpenseRow
         expense={item}
         category={labelOf(item.categoryId)}
-        amount={money.format(item.amountMinor)}
+        money={money}
+        today={today}
         day={byDay ? null : dayNames.brief(item.date, today)}
         first={!isExpense(items[index - 1])}
         last={!isExpense(items[index + 1])}
@@ -126,8 +114,3 @@ export function ExpenseList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACE.gutter, paddingBottom: 6 },
-  laterHeading: { paddingTop: SPACE.gutter },
-});

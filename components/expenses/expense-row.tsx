@@ -1,19 +1,17 @@
 import { router } from "expo-router";
 import { memo, useCallback, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { showToast } from "@/components/overlays/toast";
-import { Figure } from "@/components/ui/figure";
-import { useListStyles } from "@/components/ui/list";
-import { NameAndAmount } from "@/components/ui/name-and-amount";
+import { GroupSlice, useListStyles } from "@/components/ui/list";
 import { Tappable } from "@/components/ui/tappable";
-import { Text } from "@/components/ui/text";
-import { RADIUS } from "@/components/ui/tokens";
 import type { CategoryLabel } from "@/libs/categories/categories";
+import type { Day } from "@/libs/days";
 import { explain } from "@/libs/errors";
+import type { Money } from "@/libs/money/money";
+import { netOf } from "@/libs/money/totals";
 import type { Expense } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { dotted, spoken } from "@/libs/text/words";
-import { CategoryTile } from "./category-tile";
+import { ExpenseSummary, remarkOn } from "./expense-summary";
 import { SwipeToDelete } from "./swipe-to-delete";
 
 const ACTIONS = [{ name: "delete", label: "Delete expense" }];
@@ -21,7 +19,8 @@ const ACTIONS = [{ name: "delete", label: "Delete expense" }];
 type Props = {
   expense: Expense;
   category: CategoryLabel;
-  amount: string;
+  money: Money;
+  today: Day;
   /** Null under a heading that names the day. */
   day: string | null;
   first: boolean;
@@ -32,13 +31,16 @@ type Props = {
 export const ExpenseRow = memo(function ExpenseRow({
   expense,
   category,
-  amount,
+  money,
+  today,
   day,
   first,
   last,
   onDelete,
 }: Props): ReactNode {
   const list = useListStyles();
+  const amount = money.format(netOf(expense));
+  const remark = remarkOn(expense, money, today);
 
   const remove = useCallback(async () => {
     try {
@@ -51,13 +53,14 @@ export const ExpenseRow = memo(function ExpenseRow({
   }, [expense, onDelete]);
 
   return (
-    <View style={[styles.frame, first && styles.first, last && styles.last]}>
+    <GroupSlice first={first} last={last}>
       <SwipeToDelete id={expense.id} onDelete={remove}>
         {(swiping) => (
           <Tappable
             aria-label={spoken(
               expense.name,
               amount,
+              remark?.text,
               category.name,
               day,
               expense.note,
@@ -70,36 +73,21 @@ export const ExpenseRow = memo(function ExpenseRow({
               swiping ||
               router.navigate(routes.expenseForm(expense.eventId, expense.id))
             }
-            style={[list.row, list.divided, first && styles.undivided]}
+            style={list.row}
           >
-            <CategoryTile category={category} />
-            <NameAndAmount
+            <ExpenseSummary
               name={expense.name}
-              detail={
-                <Text type="caption" tone="muted" numberOfLines={2}>
-                  {dotted(category.name, day, expense.note)}
-                </Text>
-              }
-            >
-              <Figure type="strong">{amount}</Figure>
-            </NameAndAmount>
+              category={category}
+              detail={{
+                text: dotted(category.name, day, expense.note),
+                tone: "muted",
+              }}
+              amount={amount}
+              remark={remark}
+            />
           </Tappable>
         )}
       </SwipeToDelete>
-    </View>
+    </GroupSlice>
   );
-});
-
-const styles = StyleSheet.create({
-  frame: { overflow: "hidden" },
-  first: {
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  // Unseen and not absent: the list overlooks a reused row growing by one point.
-  undivided: { borderTopColor: "transparent" },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { SpendingProps } from "@/components/event-detail/with-spending";
 import { AmountInput } from "@/components/fields/amount-input";
 import { DayFields } from "@/components/fields/day-fields";
 import { Field, Input } from "@/components/fields/field";
@@ -9,12 +10,11 @@ import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { HStack } from "@/components/ui/layout";
 import { useCategories, useMoney } from "@/hooks/data/use-overview";
-import type { Spending } from "@/hooks/data/use-spending";
 import { useForm } from "@/hooks/forms/use-form";
 import { toggled } from "@/libs/collections";
 import { filterFormSchema, filterInput } from "@/libs/forms/filter";
 import { sumOf } from "@/libs/money/totals";
-import { UNCATEGORISED, type BudgetEvent } from "@/libs/records";
+import { UNCATEGORISED } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { counted, dotted } from "@/libs/text/words";
 import {
@@ -27,10 +27,8 @@ import {
 
 export function FilterForm({
   event,
-  expenses,
-  view,
-  changeView,
-}: Spending & { event: BudgetEvent }): ReactNode {
+  spending: { expenses, view, changeView },
+}: SpendingProps): ReactNode {
   const money = useMoney(event.currencySymbol);
   const categories = useCategories();
   const schema = filterFormSchema(money, categories);
@@ -39,7 +37,7 @@ export function FilterForm({
     href: routes.filter(event.id),
     needs: { events: event.id },
     subject: () => event.name,
-    schema,
+    schema: () => schema,
     initial: filterInput(view.filter, money),
     eager: true,
   });

@@ -24,7 +24,8 @@ export function Donut({
     colour: usePalette().separator,
     path: arcPath(0, 1),
   };
-  const arcs = slices.length > 0 ? arcsOf(slices) : [emptyRing];
+  const drawn = arcsOf(slices);
+  const arcs = drawn.length > 0 ? drawn : [emptyRing];
 
   return (
     <View

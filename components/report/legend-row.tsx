@@ -22,7 +22,7 @@ export function LegendRow({
 }): ReactNode {
   const { name, colour } = slice.category;
   const amount = money.format(slice.amountMinor);
-  const share = money.formatShare(slice.share);
+  const share = slice.share === null ? null : money.formatShare(slice.share);
 
   return (
     <Tappable

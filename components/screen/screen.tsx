@@ -45,15 +45,20 @@ export function ScreenHeader({
   subtitle = "",
   children,
 }: Props & { title: string; subtitle?: string }): ReactNode {
+  const { width, narrow } = useViewport();
   const buttons = 1 + Children.toArray(children).length;
-  const room =
-    useViewport().width - SPACE.gutter * 2 - (SIZE.touch + SPACE.sm) * buttons;
+  const room = width - SPACE.gutter * 2 - (SIZE.touch + SPACE.sm) * buttons;
 
   return (
     <HStack style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={useGoBack()} />
       <VStack fill gap="hair">
-        <FittedText role="heading" type="header" room={room} lines={2}>
+        <FittedText
+          role="heading"
+          type={narrow ? "strong" : "header"}
+          room={room}
+          lines={2}
+        >
           {title}
         </FittedText>
         {subtitle !== "" && (

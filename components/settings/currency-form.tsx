@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { Field, TextField } from "@/components/fields/field";
+import { SymbolChips } from "@/components/fields/symbol-chips";
 import { FormScreen } from "@/components/screen/form-screen";
-import { Chip } from "@/components/ui/chip";
 import { Figure } from "@/components/ui/figure";
-import { HStack, layout, VStack } from "@/components/ui/layout";
+import { layout, VStack } from "@/components/ui/layout";
 import { Group } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
@@ -19,23 +19,6 @@ import { routes } from "@/libs/routes";
 import { isolated } from "@/libs/text/characters";
 import { counted } from "@/libs/text/words";
 
-const COMMON_SYMBOLS = [
-  "$",
-  "€",
-  "£",
-  "¥",
-  "₹",
-  "₩",
-  "₱",
-  "₦",
-
-  "R$",
-  "CHF",
-  "kr",
-  "zł",
-  "Rp",
-];
-
 export function CurrencyForm(): ReactNode {
   const { locale, clock, commit } = useServices();
   const [symbol] = useState(useDefaultSymbol());
@@ -45,7 +28,7 @@ export function CurrencyForm(): ReactNode {
   const form = useForm({
     title: "Currency",
     href: routes.currency,
-    schema: currencyFormSchema,
+    schema: () => currencyFormSchema,
     needs: {},
     subject: ({ currencySymbol }) => currencySymbol,
     initial: { currencySymbol: symbol, changesEvents: true },
@@ -92,17 +75,10 @@ export function CurrencyForm(): ReactNode {
         {...form.field("currencySymbol")}
       />
       <Field label="Common symbols">
-        <HStack wrap role="radiogroup" aria-label="Common symbols">
-          {COMMON_SYMBOLS.map((common) => (
-            <Chip
-              key={common}
-              role="radio"
-              label={common}
-              chosen={common === typed}
-              onPress={() => form.set({ currencySymbol: common })}
-            />
-          ))}
-        </HStack>
+        <SymbolChips
+          value={typed}
+          onChange={(currencySymbol) => form.set({ currencySymbol })}
+        />
       </Field>
       {events.length > 0 && (
         <Group onCard>

@@ -4,6 +4,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Calendar from "lucide-react-native/icons/calendar";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
 import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Circle from "lucide-react-native/icons/circle";
@@ -32,6 +33,7 @@ import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Star from "lucide-react-native/icons/star";
+import Sun from "lucide-react-native/icons/sun";
 import Table from "lucide-react-native/icons/table";
 import Tag from "lucide-react-native/icons/tag";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -46,6 +48,7 @@ export const ICONS = {
   calendar: Calendar,
   "chart-no-axes-column": ChartNoAxesColumn,
   check: Check,
+  "chevron-down": ChevronDown,
   "chevron-left": ChevronLeft,
   "chevron-right": ChevronRight,
   circle: Circle,
@@ -74,6 +77,7 @@ export const ICONS = {
   "sliders-horizontal": SlidersHorizontal,
   smartphone: Smartphone,
   star: Star,
+  sun: Sun,
   table: Table,
   tag: Tag,
   "trash-2": Trash2,

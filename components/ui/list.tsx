@@ -50,17 +50,27 @@ export function Group({
   );
 }
 
-type SliceProps = { first: boolean; last: boolean; children: ReactNode };
+type SliceProps = {
+  first: boolean;
+  last: boolean;
+  onCard?: boolean;
+  children: ReactNode;
+};
 
-/** One row's part of a group on a form, for a list that is too long to mount whole. */
-export function GroupSlice({ first, last, children }: SliceProps): ReactNode {
+/** One row's part of a `Group`, for a list that is too long to mount whole. */
+export function GroupSlice({
+  first,
+  last,
+  onCard,
+  children,
+}: SliceProps): ReactNode {
   const styles = useListStyles();
   return (
     <View
       style={[
-        styles.onCard,
+        styles.slice,
         styles.divided,
-        styles.dividedOnCard,
+        onCard && [styles.onCard, styles.dividedOnCard],
         first && styles.first,
         last && styles.last,
       ]}
@@ -134,6 +144,7 @@ export const useListStyles = themed(
     onCard: { backgroundColor: field },
     divided: { borderTopWidth: 1, borderTopColor: separator },
     dividedOnCard: { borderTopColor: fieldSeparator },
+    slice: { backgroundColor: card, overflow: "hidden" },
     first: {
       borderTopLeftRadius: RADIUS.card,
       borderTopRightRadius: RADIUS.card,

@@ -6,8 +6,8 @@ import { widthInEms } from "./text-width";
 import { SPACE, TYPE, type Tone, type TypeRole } from "./tokens";
 import { useViewport } from "./viewport";
 
-/** The room that a name is sure of: its own width, within these bounds. */
-const NAME_ROOM = { least: 72, most: 128 };
+/** In ems. A name is sure of its own width within these bounds, and of its longest word's. */
+const NAME_ROOM = { least: 4.5, most: 6.5 };
 
 type Props = {
   name: string;
@@ -27,10 +27,12 @@ export function NameAndAmount({
   detail,
   children,
 }: Props): ReactNode {
-  const width = widthInEms(name.slice(0, 20)) * TYPE[type].fontSize;
-  const flexBasis =
-    Math.min(Math.max(width, NAME_ROOM.least), NAME_ROOM.most) *
-    useViewport().fontScale;
+  const ems = Math.max(
+    NAME_ROOM.least,
+    Math.min(widthInEms(name), NAME_ROOM.most),
+    ...name.split(" ").map(widthInEms),
+  );
+  const flexBasis = ems * TYPE[type].fontSize * useViewport().fontScale;
 
   return (
     <HStack wrap style={styles.both}>
@@ -46,5 +48,10 @@ export function NameAndAmount({
 }
 
 const styles = StyleSheet.create({
-  both: { flex: 1, rowGap: SPACE.hair, alignContent: "center" },
+  both: {
+    flex: 1,
+    rowGap: SPACE.hair,
+    alignContent: "center",
+    justifyContent: "flex-end",
+  },
 });

@@ -4,21 +4,35 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
+import Svg, { Path } from "react-native-svg";
 import { VStack } from "./layout";
 import { Text } from "./text";
 import { usePalette } from "./theme";
-import { RADIUS, SPACE, type Tone } from "./tokens";
+import { RADIUS, SIZE, SPACE, type Tone } from "./tokens";
 
-type Props = { label: string; fraction: number; tone?: Tone; track?: Tone };
+const HEIGHT = SPACE.sm;
+const HATCH_STEP = 6;
+/** Slanted strokes, enough for the widest bar. */
+const HATCHING = `M-${HEIGHT} ${HEIGHT + 1}${`l10-10m${HATCH_STEP - 10} 10`.repeat(SIZE.column / HATCH_STEP)}`;
+
+type Props = {
+  label: string;
+  fraction: number;
+  /** The part that is solid. The rest of the fill is hatched, for what is still to pay. */
+  solid?: number;
+  tone?: Tone;
+  track?: Tone;
+};
 
 export function ProgressBar({
   label,
   fraction,
+  solid = fraction,
   tone = "accent",
   track = "separator",
 }: Props): ReactNode {
   const palette = usePalette();
-  const percent = fraction * 100;
+  const percent = solid * 100;
   const width = useAnimatedStyle(
     () => ({ width: withTiming(`${percent}%` as const) }),
     [percent],
@@ -31,13 +45,27 @@ export function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
+      aria-valuenow={Math.round(fraction * 100)}
       style={[styles.bar, { backgroundColor: palette[track] }]}
     >
+      {solid < fraction && (
+        <View
+          style={[styles.bar, styles.hatched, { width: `${fraction * 100}%` }]}
+        >
+          <Svg width={SIZE.column} height={HEIGHT}>
+            <Path
+              d={HATCHING}
+              stroke={palette[tone]}
+              strokeWidth={2}
+              opacity={0.8}
+            />
+          </Svg>
+        </View>
+      )}
       <Animated.View
         style={[
           styles.bar,
-          fraction > 0 && styles.started,
+          solid > 0 && styles.started,
           { backgroundColor: palette[tone] },
           width,
         ]}
@@ -66,6 +94,7 @@ export function JobProgress({
 }
 
 const styles = StyleSheet.create({
-  bar: { height: SPACE.sm, borderRadius: RADIUS.pill, overflow: "hidden" },
+  hatched: { position: "absolute", minWidth: HEIGHT },
+  bar: { height: HEIGHT, borderRadius: RADIUS.pill, overflow: "hidden" },
   started: { minWidth: SPACE.sm },
 });

@@ -42,7 +42,8 @@ export type FormFields<Input> = {
 };
 
 export type FieldOptions<Input, Fields> = {
-  schema: z.ZodType<Fields, Input>;
+  /** A function, since how an amount is read depends on the currency that is chosen. */
+  schema(values: NoInfer<Input>): z.ZodType<Fields, Input>;
   /** Read on every render, so an untouched field keeps up with its record and with the calendar. */
   initial: Input;
   /** Shows errors while typing, and not only after a try to save. */
@@ -63,7 +64,10 @@ export function useFields<Input extends object, Fields extends object>({
     validateForm,
   } = useFormik<Partial<Input>>({
     initialValues: useResumedEdits<Input>(),
-    validate: (typed) => errorsIn({ ...initial, ...typed }, schema),
+    validate: (typed) => {
+      const input = { ...initial, ...typed };
+      return errorsIn(input, schema(input));
+    },
     validateOnMount: eager,
     // A form can have two ways to save, so neither is Formik's.
     onSubmit() {},
@@ -86,7 +90,7 @@ export function useFields<Input extends object, Fields extends object>({
   return {
     values,
     edits,
-    dirty: isDirty(initial, values, schema),
+    dirty: isDirty(initial, values, schema(values)),
     set,
     reset: (next = {}) => resetForm({ values: next }),
     errorOf,

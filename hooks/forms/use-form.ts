@@ -32,6 +32,8 @@ export type Form<Input, Fields> = FormFields<Input> &
 type Options<Input, Fields> = FieldOptions<Input, Fields> &
   Pick<Draft, "title" | "href" | "needs"> & {
     subject(values: Input): Draft["subject"];
+    /** For a form whose initial input is a proposal, and not what is stored already. */
+    savesUntouched?: boolean;
   };
 
 /** A form's fields, with its ways to save and to leave. Nothing typed is lost on any of them. */
@@ -40,6 +42,7 @@ export function useForm<Input extends object, Fields extends object>({
   href,
   needs,
   subject,
+  savesUntouched,
   ...options
 }: Options<Input, Fields>): Form<Input, Fields> {
   const { haptics, newId } = useServices();
@@ -66,13 +69,15 @@ export function useForm<Input extends object, Fields extends object>({
 
   function run(job: () => Promise<void> | void): void {
     task.run(async () => {
+      // A form that is sliding away has saved already.
+      if (await savingInput.current) return;
       if ((await savingEarlier.current) !== false) await job();
     });
   }
 
   function submit(job: (valid: Fields) => Promise<void> | void): void {
     run(() => {
-      const parsed = options.schema.safeParse(fields.values);
+      const parsed = options.schema(fields.values).safeParse(fields.values);
       if (parsed.success) return job(parsed.data);
       haptics.refuse();
       return fields.showErrors();
@@ -108,7 +113,7 @@ export function useForm<Input extends object, Fields extends object>({
     submitAndLeave: (save) =>
       submit(async (valid) => {
         // An untouched record is not stamped, or it would beat a co-organiser's real edit.
-        if (!dirty) return leave();
+        if (!dirty && !savesUntouched) return leave();
         savingInput.current = trySave(save, valid);
         if (await savingInput.current) leave();
       }),

@@ -2,7 +2,7 @@ import type { LabelOf } from "../categories/categories";
 import { changedFields } from "../changes/stamps";
 import type { Day } from "../days";
 import type { Explanation } from "../errors";
-import { EVENT_TYPE_NAMES } from "../event-types";
+import { EVENT_TYPE_NAMES } from "../events/describe";
 import { balanceOf, headline } from "../money/balance";
 import type { Money } from "../money/money";
 import { sumOf } from "../money/totals";

@@ -1,6 +1,8 @@
 import { labelsFrom } from "../categories/categories";
-import type { Category, Records } from "../records";
+import { changedEntries } from "../collections";
+import type { Category, Expense, Records } from "../records";
 import { keyOf, RECORD_KINDS, type Changes } from "../repository";
+import { edited } from "./stamps";
 
 /** Writes deleted records back as they were, less what belonged to a category that has gone since. */
 export function restoring(
@@ -42,4 +44,19 @@ export function reverting(
     Object.assign(reverse.remove, { [kind]: [...added] });
   }
   return reverse;
+}
+
+/** Takes back an edit, stamps and all. If the expense has been edited again since, that edit stays. */
+export function unediting(
+  before: Expense,
+  after: Expense,
+  current: Expense,
+  now: Date,
+): Changes {
+  const fields = changedEntries(after, before);
+  const expense =
+    current.updatedAt === after.updatedAt
+      ? { ...current, ...fields }
+      : edited(current, fields, now);
+  return { put: { expenses: [expense] } };
 }

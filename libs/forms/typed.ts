@@ -40,10 +40,24 @@ export function typedAmount(
   });
 }
 
+const NOT_ABOVE_ZERO = "Enter an amount above zero";
+
+export function requiredAmount(money: Money): z.ZodType<number, string> {
+  return typedAmount(money, NOT_ABOVE_ZERO).pipe(
+    z.number("Enter an amount").positive(NOT_ABOVE_ZERO),
+  );
+}
+
 /** The reverse of `typedAmount`. */
 export function asTyped(
   minor: number | null | undefined,
   money: Money,
 ): string {
   return typeof minor === "number" ? money.formatBare(minor) : "";
+}
+
+/** For a figure that follows the typing: the amount so far, or 0 if it cannot be read. */
+export function minorIn(typed: string, money: Money): number {
+  const amount = money.parse(typed);
+  return "minor" in amount ? amount.minor : 0;
 }

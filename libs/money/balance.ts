@@ -9,14 +9,18 @@ export type Balance = {
   percentUsed: number | null;
   /** How much of a progress bar to fill, from 0 to 1. */
   fill: number;
+  /** How much of that bar is paid. */
+  paidFill: number;
 };
 
 export function balanceOf({
   budgetMinor,
   spentMinor,
+  toPayMinor = 0,
 }: {
   budgetMinor: number;
   spentMinor: number;
+  toPayMinor?: number;
 }): Balance {
   const remainingMinor = budgetMinor - spentMinor;
   if (budgetMinor === 0) {
@@ -25,13 +29,17 @@ export function balanceOf({
       remainingMinor,
       percentUsed: null,
       fill: 0,
+      paidFill: 0,
     };
   }
+  const fillOf = (minor: number): number =>
+    Math.max(0, minor) / Math.max(budgetMinor, spentMinor);
   return {
     standing: remainingMinor < 0 ? "over" : "within",
     remainingMinor,
-    percentUsed: proportion(spentMinor, budgetMinor, 100),
-    fill: Math.min(1, spentMinor / budgetMinor),
+    percentUsed: proportion(Math.max(0, spentMinor), budgetMinor, 100),
+    fill: fillOf(spentMinor),
+    paidFill: fillOf(spentMinor - toPayMinor),
   };
 }
 

@@ -1,15 +1,16 @@
 import type { Locale } from "../ports";
 import { isolated } from "../text/characters";
+import { smallestUnitOf } from "./currencies";
 import { parseAmount, type ParsedAmount } from "./parse-amount";
 
 /** Writes and reads amounts for one locale and currency symbol. */
 export type Money = {
   symbol: string;
-  /** "$1,234.50" */
+  /** "$1,234.50", "−$69.50" or "¥980". */
   format(minor: number): string;
   /** "1,234.50", as a field holds it. */
   formatBare(minor: number): string;
-  /** "60%" or "33.3%", with the same decimal mark as the amounts beside it. */
+  /** "60%" or "33.3%", with the same decimal mark as the amounts beside it. A share is never nothing, so 0 is "<0.1%". */
   formatShare(percent: number): string;
   parse(typed: string): ParsedAmount;
 };
@@ -19,16 +20,17 @@ const MARKS = /\P{Nd}/gu;
 // A formatter is slow to build on a phone.
 const formatters: Record<string, Intl.NumberFormat> = {};
 
-function twoDecimalsIn(tag: string): Intl.NumberFormat {
-  return (formatters[tag] ??= new Intl.NumberFormat(tag, {
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
+function formatterFor(tag: string, decimals: number): Intl.NumberFormat {
+  return (formatters[`${tag} ${decimals}`] ??= new Intl.NumberFormat(tag, {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
   }));
 }
 
 export function createMoney(locale: Locale, symbol: string): Money {
-  const numbers = twoDecimalsIn(locale.tag);
-  const usualMarks = numbers.format(1_000_000).match(MARKS) ?? [];
+  const hasCents = smallestUnitOf(symbol) === 1;
+  const usualMarks =
+    formatterFor(locale.tag, 2).format(1_000_000).match(MARKS) ?? [];
   const usualDecimalMark = usualMarks.at(-1) ?? ".";
   const decimalMark = locale.decimalMark ?? usualDecimalMark;
   const groupingMark = locale.groupingMark ?? usualMarks.at(-2) ?? "";
@@ -36,7 +38,7 @@ export function createMoney(locale: Locale, symbol: string): Money {
 
   // The largest possible total has 15 digits, all of which a double keeps.
   const formatBare = (minor: number): string =>
-    numbers
+    formatterFor(locale.tag, hasCents || minor % 100 !== 0 ? 2 : 0)
       .format(minor / 100)
       .replace(MARKS, (mark) =>
         mark === usualDecimalMark ? decimalMark : groupingMark,
@@ -45,8 +47,10 @@ export function createMoney(locale: Locale, symbol: string): Money {
   return {
     symbol,
     formatBare,
-    format: (minor) => prefix + formatBare(minor),
-    formatShare: (percent) => `${String(percent).replace(".", decimalMark)}%`,
+    format: (minor) =>
+      (minor < 0 ? "−" : "") + prefix + formatBare(Math.abs(minor)),
+    formatShare: (percent) =>
+      `${String(percent || "<0.1").replace(".", decimalMark)}%`,
     parse: (typed) => parseAmount(typed, { symbol, groupingMark }),
   };
 }

@@ -1,13 +1,13 @@
 import type { CategoryLabel, LabelOf } from "../categories/categories";
-import { ascending } from "../collections";
-import { proportion, sumOf, sumsBy } from "../money/totals";
+import { ascending, sumBy } from "../collections";
+import { proportion, sumsBy } from "../money/totals";
 import type { Expense } from "../records";
 
 export type Slice = {
   category: CategoryLabel;
   amountMinor: number;
-  /** The percentage of the total spent, to one decimal. */
-  share: number;
+  /** A percentage, to one decimal, of the categories that net above zero. The others have none. */
+  share: number | null;
 };
 
 /** Spending by category, the largest first. */
@@ -15,12 +15,13 @@ export function slicesOf(
   expenses: readonly Expense[],
   labelOf: LabelOf,
 ): Slice[] {
-  const total = sumOf(expenses);
-  return [...sumsBy("categoryId", expenses)]
+  const sums = [...sumsBy("categoryId", expenses)];
+  const total = sumBy(sums, ([, amountMinor]) => Math.max(0, amountMinor));
+  return sums
     .map(([categoryId, amountMinor]) => ({
       category: labelOf(categoryId),
       amountMinor,
-      share: proportion(amountMinor, total, 1000) / 10,
+      share: amountMinor > 0 ? proportion(amountMinor, total, 1000) / 10 : null,
     }))
     .sort(
       (a, b) =>

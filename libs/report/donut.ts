@@ -1,4 +1,4 @@
-import { sumOf } from "../money/totals";
+import { sumBy } from "../collections";
 import type { Slice } from "./breakdown";
 
 /** The ring's measures, in the units of a square SVG view box. */
@@ -24,8 +24,9 @@ export function arcPath(from: number, to: number): string {
 }
 
 /** A path to stroke for each slice, clockwise from the top. The thinnest is still visible. */
-export function arcsOf(slices: readonly Slice[]): Arc[] {
-  const total = sumOf(slices);
+export function arcsOf(all: readonly Slice[]): Arc[] {
+  const slices = all.filter(({ share }) => share !== null);
+  const total = sumBy(slices, ({ amountMinor }) => amountMinor);
   const weightOf = (slice: Slice): number =>
     Math.max(slice.amountMinor / total, LEAST_SWEEP);
   const totalWeight = slices.reduce((sum, slice) => sum + weightOf(slice), 0);

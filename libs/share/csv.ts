@@ -1,5 +1,6 @@
 import { unparse } from "papaparse";
 import type { LabelOf } from "../categories/categories";
+import { netOf } from "../money/totals";
 import type { Expense } from "../records";
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
@@ -12,12 +13,13 @@ export function expensesToCsv(
   expenses: readonly Expense[],
   labelOf: LabelOf,
 ): string {
-  const rows = expenses.map(({ date, name, categoryId, amountMinor, note }) => [
-    date,
-    name,
-    labelOf(categoryId).name,
-    (amountMinor / 100).toFixed(2),
-    note ?? "",
+  const rows = expenses.map((expense) => [
+    expense.date,
+    expense.name,
+    labelOf(expense.categoryId).name,
+    // An object, so that its minus sign is not taken for a formula.
+    { toString: () => (netOf(expense) / 100).toFixed(2) },
+    expense.note ?? "",
   ]);
   const header = ["Date", "Name", "Category", "Amount", "Note"];
   return (

@@ -1,6 +1,6 @@
 import type { CategoryLabel, LabelOf } from "../categories/categories";
 import type { Day, DayNames } from "../days";
-import { typeAndDate } from "../event-types";
+import { describeEvent } from "../events/describe";
 import {
   balanceOf,
   headline,
@@ -8,7 +8,7 @@ import {
   usedLabel,
 } from "../money/balance";
 import type { Money } from "../money/money";
-import { sumOf } from "../money/totals";
+import { netOf, sumOf } from "../money/totals";
 import type { BudgetEvent, Expense } from "../records";
 import { slicesOf } from "../report/breakdown";
 import { arcsOf, DONUT } from "../report/donut";
@@ -69,7 +69,9 @@ function breakdown({ expenses, labelOf, money }: Report): Markup {
       html`<tr>
         <td>${categoryName(category)}</td>
         <td class="figure">${money.format(amountMinor)}</td>
-        <td class="figure">${money.formatShare(share)}</td>
+        <td class="figure">
+          ${share === null ? null : money.formatShare(share)}
+        </td>
       </tr>`,
   );
   return html`<h2>Spending by category</h2>
@@ -98,12 +100,12 @@ function breakdown({ expenses, labelOf, money }: Report): Markup {
 
 function ledger({ expenses, labelOf, money, dayNames }: Report): Markup {
   const rows = expenses.map(
-    ({ date, name, note, categoryId, amountMinor }) =>
+    (expense) =>
       html`<tr>
-        <td class="day">${dayNames.plain(date)}</td>
-        <td>${name}${noteBlock(note)}</td>
-        <td class="category">${categoryName(labelOf(categoryId))}</td>
-        <td class="figure">${money.format(amountMinor)}</td>
+        <td class="day">${dayNames.plain(expense.date)}</td>
+        <td>${expense.name}${noteBlock(expense.note)}</td>
+        <td class="category">${categoryName(labelOf(expense.categoryId))}</td>
+        <td class="figure">${money.format(netOf(expense))}</td>
       </tr>`,
   );
   return html`<h2>Expenses</h2>
@@ -130,6 +132,7 @@ function ledger({ expenses, labelOf, money, dayNames }: Report): Markup {
 export function reportToHtml(report: Report): string {
   const { event, expenses, dayNames, today } = report;
 
+  const { type, dates } = describeEvent(event, dayNames, today);
   const spending =
     expenses.length > 0
       ? [breakdown(report), ledger(report)]
@@ -146,7 +149,7 @@ export function reportToHtml(report: Report): string {
       <body>
         <p class="kicker">Budget report as of ${dayNames.plain(today)}</p>
         <h1>${event.name}</h1>
-        <p class="muted">${typeAndDate(event, dayNames)}</p>
+        <p class="muted">${dotted(type, dates)}</p>
         ${noteBlock(event.note)} ${figures(report)} ${spending}
       </body>
     </html>`.markup;

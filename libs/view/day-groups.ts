@@ -1,10 +1,11 @@
 import type { Day } from "../days";
+import { netOf } from "../money/totals";
 import type { Expense } from "../records";
 
 export type DayHeading = { day: Day; subtotalMinor: number };
 export type ListItem = DayHeading | Expense;
 
-export function isExpense(item: ListItem | undefined): item is Expense {
+export function isExpense(item: object | undefined): item is Expense {
   return item !== undefined && "id" in item;
 }
 
@@ -17,7 +18,7 @@ export function withDayHeadings(expenses: readonly Expense[]): ListItem[] {
       heading = { day: expense.date, subtotalMinor: 0 };
       items.push(heading);
     }
-    heading.subtotalMinor += expense.amountMinor;
+    heading.subtotalMinor += netOf(expense);
     items.push(expense);
   }
   return items;

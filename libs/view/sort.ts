@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { ascending } from "../collections";
+import { netOf } from "../money/totals";
 import type { Expense } from "../records";
 
 export const sortSchema = z.object({
@@ -24,7 +25,7 @@ function byName(localeTag: string): Comparator {
 const FIELDS: Record<Sort["sortField"], (localeTag: string) => Comparator> = {
   date: () => (a, b) => ascending(a.date, b.date),
   name: byName,
-  amount: () => (a, b) => a.amountMinor - b.amountMinor,
+  amount: () => (a, b) => netOf(a) - netOf(b),
 };
 
 export function comparatorFor(

@@ -1,11 +1,13 @@
-import { aCategory, anEvent, uuid } from "@/test/builders";
+import { aCategory, anEvent, anExpense, uuid } from "@/test/builders";
+import { changedFields } from "../../changes/stamps";
 import { createMoney } from "../../money/money";
+import { owedOn } from "../../money/totals";
 import { NO_FILTER } from "../../view/filter";
 import { categoryFormSchema } from "../category";
 import { currencyFormSchema } from "../currency";
 import { errorsIn, isDirty } from "../edits";
 import { eventFormSchema, eventInput } from "../event";
-import { expenseFormSchema } from "../expense";
+import { expenseFormSchema, expenseInput } from "../expense";
 import { filterFormSchema } from "../filter";
 
 const money = createMoney({ tag: "en-US" }, "$");
@@ -18,6 +20,9 @@ const FORMS = {
       categoryId: null,
       newCategory: null,
       date: "2027-01-08",
+      payment: "paid",
+      paidMinor: "",
+      dueDate: null,
       note: "",
     },
   ],
@@ -46,7 +51,15 @@ it.each([
     { name: "Cake", amountMinor: 30_00, note: null, newCategory: null },
   ],
   ["expense", { name: "🎂".repeat(60) }, { name: "🎂".repeat(60) }],
+  ["expense", { payment: "unpaid" }, { kind: "expense", paidMinor: 0 }],
+  [
+    "expense",
+    { payment: "refund", paidMinor: "junk", dueDate: "2027-05-01" },
+    { kind: "refund", paidMinor: null, dueDate: null },
+  ],
   ["event", { budgetMinor: "" }, { budgetMinor: 0 }],
+  ["event", { date: "2027-01-03", lastDay: "2027-01-16" }, { days: 14 }],
+  ["event", { date: "2027-01-03", lastDay: "2027-01-03" }, { days: null }],
   ["category", { name: "Decor" }, { name: "Decor" }],
   ["category", { name: "Food & Drink\u200b" }, { colour: "#12A594" }],
   ["expense", { name: "👨‍👩‍👧" }, { name: "👨‍👩‍👧" }],
@@ -84,7 +97,11 @@ it.each([
     { newCategory: "UNCATEGORISED" },
     "kept for expenses with no category",
   ],
+  ["expense", { paidMinor: "31", payment: "unpaid" }, "more than the amount"],
   ["event", { budgetMinor: "-1" }, "cannot be negative"],
+  ["event", { lastDay: "2027-01-16" }, "the first day too"],
+  ["event", { lastDay: "2027-01-02", date: "2027-01-03" }, "before the first"],
+  ["event", { lastDay: "2028-01-04", date: "2027-01-03" }, "up to 366 days"],
   ["category", { name: "DE\u0301COR" }, "already exists"],
   ["category", { name: "strasse" }, "already exists"],
   ["currency", { currencySymbol: "EURO" }, "Use 3 characters or fewer"],
@@ -121,4 +138,17 @@ it.each([
 ])("after %j, the form is dirty: %s", (edits, dirty) => {
   const [schema, initial] = FORMS.expense;
   expect(isDirty(initial, { ...initial, ...edits }, schema)).toBe(dirty);
+});
+
+it("leaves a settled bill's payment alone, unless a higher amount would reopen it", () => {
+  const settled = anExpense({ paidMinor: 30_00, dueDate: "2027-05-01" });
+  const save = (typed) =>
+    expenseFormSchema(money, settled).parse({
+      ...expenseInput(settled, money),
+      ...typed,
+    });
+  expect(
+    changedFields(settled, { ...settled, ...save({ note: "Lemon" }) }),
+  ).toEqual(["note"]);
+  expect(owedOn(save({ amountMinor: "40" }))).toBe(0);
 });

@@ -93,6 +93,16 @@ describe("writing an amount", () => {
     expect(moneyIn(tag, symbol).format(1234_50)).toMatch(written);
   });
 
+  it.each([
+    ["¥", 980_00, "¥980"],
+    ["¥", 12_50, "¥12.50"],
+    ["huf", 1000_00, "huf\u00a01,000"],
+    ["$", -69_50, "−$69.50"],
+    ["د.إ", 5_00, "\u200e\u2068د.إ\u2069\u00a05.00"],
+  ])("in %s writes %d as %s", (symbol, minor, written) => {
+    expect(moneyIn("en-US", symbol).format(minor)).toBe(written);
+  });
+
   it("keeps every digit of the largest total", () => {
     expect(moneyIn("en-US").format(4_999_999_999_499_99)).toBe(
       "$4,999,999,999,499.99",
@@ -126,7 +136,7 @@ describe("writing an amount", () => {
     fc.assert(
       fc.property(
         anyAmount,
-        fc.constantFrom("$", "CHF", "kr.", "R$", "zł", ""),
+        fc.constantFrom("$", "CHF", "kr.", "R$", "zł", "¥", "د.إ", ""),
         (minor, symbol) => {
           const money = moneyIn(tag, symbol);
           expect(money.parse(money.format(minor))).toEqual({ minor });

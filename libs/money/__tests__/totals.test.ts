@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { anyAmount, anyExpenses, CATEGORIES } from "@/test/arbitraries";
 import { anExpense } from "@/test/builders";
 import { labelsFrom } from "../../categories/categories";
+import { sumBy } from "../../collections";
 import { slicesOf } from "../../report/breakdown";
 import { arcPath, arcsOf } from "../../report/donut";
 import { balanceOf, headlineInFull } from "../balance";
@@ -24,6 +25,7 @@ describe("an event's balance", () => {
     [40_00, 23_00, "$17.00 remaining", 58, 0.575],
     [100_00, 100_00, "$0.00 remaining", 100, 1],
     [100_00, 120_00, "Over by $20.00", 120, 1],
+    [100_00, -5_00, "$105.00 remaining", 0, 0],
     [0, 64_20, "No budget set", null, 0],
   ])(
     "with a budget of %d and %d spent reads %s",
@@ -42,7 +44,8 @@ describe("an event's balance", () => {
           spentMinor: sumOf(expenses),
         });
         const exact = expenses.reduce(
-          (left, { amountMinor }) => left - BigInt(amountMinor),
+          (left, { kind, amountMinor }) =>
+            left - BigInt(kind === "refund" ? -amountMinor : amountMinor),
           BigInt(budgetMinor),
         );
         expect(String(remainingMinor)).toBe(String(exact));
@@ -63,12 +66,38 @@ describe("the breakdown", () => {
     fc.assert(
       fc.property(anyExpenses, (expenses) => {
         const slices = slicesOf(expenses, labelOf);
-        expect(sumOf(slices)).toBe(sumOf(expenses));
+        expect(sumBy(slices, (slice) => slice.amountMinor)).toBe(
+          sumOf(expenses),
+        );
         expect(slices).toHaveLength(
           new Set(expenses.map(({ categoryId }) => categoryId)).size,
         );
       }),
     );
+  });
+
+  it("gives no slice and no share to a category that nets to zero or less", () => {
+    const [venue, decor] = CATEGORIES.map(({ id }) => ({ categoryId: id }));
+    const refund = anExpense({ ...decor, kind: "refund", amountMinor: 10_00 });
+    const slices = slicesOf(
+      [refund, anExpense({ ...venue, amountMinor: 60_00 })],
+      labelOf,
+    );
+    expect(slices).toMatchObject([
+      { share: 100 },
+      { amountMinor: -10_00, share: null },
+    ]);
+    expect(arcsOf(slices)).toMatchObject([{ path: arcPath(0, 1) }]);
+
+    const nothing = slicesOf([refund, { ...refund, kind: "expense" }], labelOf);
+    expect([nothing, arcsOf(nothing)]).toMatchObject([
+      [{ amountMinor: 0, share: null }],
+      [],
+    ]);
+  });
+
+  it("never shows a share as nothing", () => {
+    expect(money.formatShare(slicesFor(99_999_00, 1)[1].share)).toBe("<0.1%");
   });
 
   it("draws one slice as a full ring", () => {

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { anyExpenses } from "@/test/arbitraries";
 import { anExpense, EVENT_ID, uuid } from "@/test/builders";
+import { sumOf } from "../../money/totals";
 import { listAfter } from "../expense-list";
 import { sortExpenses } from "../sort";
 import { DEFAULT_VIEW } from "../view-prefs";
@@ -48,7 +49,7 @@ it("puts the same rows in order", () => {
         numeric: true,
         sensitivity: "accent",
       }),
-    amount: (a, b) => a.amountMinor - b.amountMinor,
+    amount: (a, b) => sumOf([a]) - sumOf([b]),
   };
   fc.assert(
     fc.property(anyExpenses, anySort, (expenses, sort) => {
