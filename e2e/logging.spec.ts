@@ -59,6 +59,7 @@ test("Save and add another keeps a new category and the date", async ({
   await app.fill({ Name: "Band", Amount: "10", "New category": "Music" });
   await app.radio("Yesterday").click();
   await app.button("Save and add another").dblclick();
+  await expect(app.text("Added $10.00 for “Band” · Music")).toBeVisible();
   await expect(app.field("Name")).toBeEmpty();
   await expect(app.field("Name")).toBeFocused();
   await expect(app.radio("Yesterday")).toBeChecked();

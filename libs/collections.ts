@@ -77,3 +77,18 @@ export function sumBy<T>(
 ): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
+
+/** The first few in an order, without sorting the thousands behind them. */
+export function firstSorted<T>(
+  items: readonly T[],
+  count: number,
+  compare: (a: T, b: T) => number,
+): T[] {
+  let first: T[] = [];
+  for (const item of items) {
+    if (first.length < count || compare(item, first.at(-1)!) < 0) {
+      first = [...first, item].sort(compare).slice(0, count);
+    }
+  }
+  return first;
+}

@@ -29,6 +29,7 @@ export const UNCATEGORISED = {
   id: null,
   name: "Uncategorised",
   colour: "#8E8E93",
+  icon: null,
 } as const;
 
 export const RESERVED_NAME = "That name is kept for expenses with no category";

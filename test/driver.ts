@@ -92,6 +92,8 @@ export function drive(page) {
       await page.mouse.up();
     },
 
+    longPress: (name) => item(name).click({ delay: 700 }),
+
     async sortBy(order) {
       await tap(/^Sort/);
       await radio(order).click();

@@ -6,11 +6,13 @@ import { useServices } from "@/hooks/app/use-services";
 import { useCategoryNamed } from "@/hooks/data/use-category-named";
 import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
+import { likelyIcon, type CategoryIcon } from "@/libs/categories/icons";
 import { categoryFormSchema, type CategoryFields } from "@/libs/forms/category";
 import type { Category } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { counted } from "@/libs/text/words";
 import { ColourField } from "./colour-field";
+import { IconField } from "./icon-field";
 
 export function CategoryForm({ category }: { category?: Category }): ReactNode {
   const { commit } = useServices();
@@ -24,8 +26,18 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
     needs: { categories: category?.id },
     subject: ({ name }) => name,
     schema: () => categoryFormSchema(start, categories),
-    initial: { name: start.name, colour: start.colour },
+    initial: { name: start.name, colour: start.colour, icon: start.icon },
   });
+  const [iconChosen, setIconChosen] = useState(category !== undefined);
+
+  function rename(name: string): void {
+    form.set(iconChosen ? { name } : { name, icon: likelyIcon(name) });
+  }
+
+  function chooseIcon(icon: CategoryIcon | null): void {
+    setIconChosen(true);
+    form.set({ icon });
+  }
 
   const save = (fields: CategoryFields): Promise<void> =>
     commit({ put: { categories: [{ ...start, ...fields }] } });
@@ -34,17 +46,19 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
     form.leaveAfter(() => commit({ remove: { categories: [start.id] } }));
 
   return (
-    <FormScreen form={form} onSave={save}>
+    <FormScreen form={form} onSubmit={() => form.submitAndLeave(save)}>
       <TextField
         label="Name"
         autoFocus={!category}
         enterKeyHint="done"
         {...form.field("name")}
+        onChangeText={rename}
       />
       <ColourField
         value={form.values.colour}
         onChange={(colour) => form.set({ colour })}
       />
+      <IconField category={form.values} onChange={chooseIcon} />
       {category && (
         <DeleteRow
           label="Delete category"

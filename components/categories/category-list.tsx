@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Notice } from "@/components/screen/notice";
-import { Swatch } from "@/components/ui/icon";
 import { Group, ListRow } from "@/components/ui/list";
+import { SIZE } from "@/components/ui/tokens";
 import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
 import { counted, spoken } from "@/libs/text/words";
+import { CategoryTile } from "./category-tile";
 
 export function CategoryList(): ReactNode {
   const categories = useCategories();
@@ -24,12 +25,13 @@ export function CategoryList(): ReactNode {
   }
   return (
     <Group>
-      {categories.map(({ id, name, colour }) => {
+      {categories.map((category) => {
+        const { id, name } = category;
         const uses = counted(categoryUse[id] ?? 0, "expense");
         return (
           <ListRow
             key={id}
-            lead={<Swatch colour={colour} size={22} />}
+            lead={<CategoryTile category={category} size={SIZE.smallTile} />}
             label={name}
             value={uses}
             aria-label={spoken(name, uses)}

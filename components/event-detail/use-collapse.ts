@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import {
   clamp,
@@ -26,6 +26,9 @@ export type Collapse = {
   range: number;
   /** The room that a list leaves at its top. */
   inset: number;
+  /** Whether the card is held at one line, to leave room above the keyboard. */
+  held: boolean;
+  hold(held: boolean): void;
   onHeroLayout(event: LayoutChangeEvent): void;
   onTabsLayout(event: LayoutChangeEvent): void;
 };
@@ -34,16 +37,19 @@ export function useCollapse(): Collapse {
   const scrolled = useSharedValue(0);
   const [hero, onHeroLayout] = useHeight(178);
   const [tabs, onTabsLayout] = useHeight(64);
+  const [held, hold] = useState(false);
   const range = hero - COMPACT_HEIGHT;
   const shrunk = useDerivedValue(
-    () => clamp(scrolled.get(), 0, range),
-    [range],
+    () => (held ? range : clamp(scrolled.get(), 0, range)),
+    [held, range],
   );
   return {
     scrolled,
     shrunk,
     range,
     inset: hero + tabs,
+    held,
+    hold,
     onHeroLayout,
     onTabsLayout,
   };

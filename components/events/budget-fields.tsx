@@ -36,7 +36,7 @@ export function BudgetFields({
     <VStack>
       <FieldRow>
         <AmountInput
-          symbol={money.symbol}
+          money={money}
           label="Budget"
           placeholder={money.formatBare(0)}
           enterKeyHint="done"

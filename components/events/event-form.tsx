@@ -51,7 +51,7 @@ export function EventForm({ event }: { event?: EventSummary }): ReactNode {
     });
 
   return (
-    <FormScreen form={form} onSave={save}>
+    <FormScreen form={form} onSubmit={() => form.submitAndLeave(save)}>
       <TextField
         label="Name"
         placeholder="What are you planning?"

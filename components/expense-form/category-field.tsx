@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from "react";
+import { CategoryChips } from "@/components/categories/category-chips";
 import { Field, Input } from "@/components/fields/field";
 import { TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { HStack } from "@/components/ui/layout";
 import { useServices } from "@/hooks/app/use-services";
 import { useTask } from "@/hooks/app/use-task";
 import { useCategoryNamed } from "@/hooks/data/use-category-named";
-import { useCategories } from "@/hooks/data/use-overview";
 import type { Form } from "@/hooks/forms/use-form";
 import { categoryNameSchema } from "@/libs/forms/category";
 import type { ExpenseFormFields, ExpenseInput } from "@/libs/forms/expense";
 
-type Props = { form: Form<ExpenseInput, ExpenseFormFields> };
+type Props = {
+  form: Form<ExpenseInput, ExpenseFormFields>;
+  eventId: string;
+  onChoose(categoryId: string | null): void;
+};
 
-function NewCategoryInput({ form }: Props): ReactNode {
+function NewCategoryInput({ form, onChoose }: Props): ReactNode {
   const { commit } = useServices();
   const named = useCategoryNamed();
   const task = useTask();
@@ -28,7 +31,7 @@ function NewCategoryInput({ form }: Props): ReactNode {
     if (!name.success) return setTried(true);
     const category = named(name.data);
     await commit({ put: { categories: [category] } });
-    form.set({ categoryId: category.id, newCategory: null });
+    onChoose(category.id);
   }
 
   return (
@@ -47,32 +50,22 @@ function NewCategoryInput({ form }: Props): ReactNode {
   );
 }
 
-export function CategoryField({ form }: Props): ReactNode {
+export function CategoryField(props: Props): ReactNode {
+  const { form, eventId, onChoose } = props;
   const { categoryId, newCategory } = form.values;
-  // A name that is typed under "New category" is the one that Save will use.
-  const chosenId = newCategory?.trim() ? undefined : categoryId;
-  const choose = (id: string | null): void =>
-    form.set({ categoryId: id, newCategory: null });
 
   return (
-    <Field label="Category">
-      <HStack wrap role="group" aria-label="Category">
-        {useCategories().map(({ id, name, colour }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            colour={colour}
-            chosen={id === chosenId}
-            onPress={() => choose(id)}
-          />
-        ))}
-        <Chip
-          role="radio"
-          label="None"
-          chosen={chosenId === null}
-          onPress={() => choose(null)}
-        />
+    <Field>
+      <CategoryChips
+        key={eventId}
+        role="radio"
+        label="Category"
+        noneLabel="None"
+        eventId={eventId}
+        // A name that is typed under "New category" is the one that Save will use.
+        chosen={newCategory?.trim() ? [] : [categoryId]}
+        onPress={onChoose}
+      >
         {newCategory === null && (
           <Chip
             icon="plus"
@@ -80,8 +73,8 @@ export function CategoryField({ form }: Props): ReactNode {
             onPress={() => form.set({ newCategory: "" })}
           />
         )}
-      </HStack>
-      {newCategory !== null && <NewCategoryInput form={form} />}
+      </CategoryChips>
+      {newCategory !== null && <NewCategoryInput {...props} />}
     </Field>
   );
 }

@@ -1,147 +1,89 @@
-import { useState, type ReactNode } from "react";
-import { useDeleteExpense } from "@/components/expenses/use-delete-expense";
-import { AmountField } from "@/components/fields/amount-field";
-import { enterMovesOn, TextField } from "@/components/fields/field";
+import type { ReactNode } from "react";
+import type { SpendingProps } from "@/components/event-detail/with-spending";
+import {
+  enterMovesOn,
+  Field,
+  Input,
+  TextField,
+} from "@/components/fields/field";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Announcement } from "@/components/ui/announcement";
-import { Button, TextButton } from "@/components/ui/button";
 import { VStack } from "@/components/ui/layout";
-import { useServices } from "@/hooks/app/use-services";
 import { useToday } from "@/hooks/app/use-today";
-import { useCategoryNamed } from "@/hooks/data/use-category-named";
+import { usePurchases } from "@/hooks/data/use-expenses";
 import { useMoney } from "@/hooks/data/use-overview";
-import type { Spending } from "@/hooks/data/use-spending";
-import { useForm } from "@/hooks/forms/use-form";
-import {
-  BLANK_EXPENSE,
-  expenseFormSchema,
-  expenseInput,
-  typedCharge,
-  type ExpenseFormFields,
-} from "@/libs/forms/expense";
-import { withCharges } from "@/libs/money/event-totals";
-import type { Category, Expense } from "@/libs/records";
-import type { EventSummary } from "@/libs/repository";
-import { routes } from "@/libs/routes";
-import { dotted, quoted } from "@/libs/text/words";
 import { CategoryField } from "./category-field";
 import { DayField } from "./day-field";
+import { EventLink } from "./event-link";
+import { ExpenseAmount } from "./expense-amount";
+import { FormActions } from "./form-actions";
 import { NameSuggestions } from "./name-suggestions";
-import { Outcome } from "./outcome";
 import { PaymentField } from "./payment-field";
-import { useSaveExpense } from "./use-save-expense";
+import { SaveButtons } from "./save-buttons";
+import { useAutofill } from "./use-autofill";
+import { useExpenseForm } from "./use-expense-form";
 
-type Props = { event: EventSummary; spending: Spending; expense?: Expense };
-
-export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
-  const { newId } = useServices();
-  const money = useMoney(event.currencySymbol);
+export function ExpenseForm({
+  event: home,
+  expense,
+}: SpendingProps): ReactNode {
   const today = useToday();
-  const saveExpense = useSaveExpense(event.id, spending);
-  const deleteExpense = useDeleteExpense();
-  const named = useCategoryNamed();
-  // What a new expense starts from. With no date of its own, it follows the calendar.
-  const [blank, setBlank] = useState<Pick<Expense, "id"> & Partial<Expense>>(
-    () => ({ id: newId() }),
-  );
-  const [added, setAdded] = useState<Expense | null>(null);
-  const form = useForm({
-    title: expense ? "Edit expense" : "New expense",
-    href: routes.expenseForm(event.id, expense?.id),
-    needs: { events: event.id, expenses: expense?.id },
-    subject: ({ name }) => dotted(name.trim(), event.name),
-    schema: () => expenseFormSchema(money, expense),
-    initial: expenseInput(
-      expense ?? { ...BLANK_EXPENSE, date: today, ...blank },
-      money,
-    ),
-  });
-
-  const { id } = expense ?? blank;
+  const state = useExpenseForm(home, expense, today);
+  const { form, event, save, added } = state;
+  const money = useMoney(event.currencySymbol);
+  const purchases = usePurchases(event.id);
+  const autofill = useAutofill(form, purchases, money);
   const { name, date } = form.values;
-  const outcome = withCharges(event, {
-    removed: expense && [expense],
-    added: [typedCharge(form.values, money)],
-  });
-
-  /** The category that was named but not yet added, if any, is saved along with its expense. */
-  const newCategoryIn = ({
-    newCategory,
-  }: ExpenseFormFields): Category | null =>
-    newCategory === null ? null : named(newCategory);
-
-  const save = (fields: ExpenseFormFields): Promise<Expense> =>
-    saveExpense(id, fields, newCategoryIn(fields));
-
-  async function saveAndAddAnother(fields: ExpenseFormFields): Promise<void> {
-    const category = newCategoryIn(fields);
-    setAdded(null);
-    setBlank({
-      id: newId(),
-      categoryId: category?.id ?? fields.categoryId,
-      ...(fields.date !== today && { date: fields.date }),
-    });
-    form.focus("name");
-    setAdded(await saveExpense(id, fields, category));
-  }
-
-  function repeat({ name, categoryId }: Expense): void {
-    form.set({ name, ...(categoryId && { categoryId, newCategory: null }) });
-    form.focus("amountMinor");
-  }
-
-  const justAdded = form.dirty ? null : added;
-  const footer = expense ? (
-    <Button
-      look="danger"
-      label="Delete expense"
-      onPress={() => form.leaveAfter(() => deleteExpense(expense))}
-    />
-  ) : (
-    <>
-      {justAdded && (
-        <Announcement
-          type="chip"
-          tone="muted"
-          centred
-        >{`Added ${money.format(justAdded.amountMinor)} for ${quoted(justAdded.name)}`}</Announcement>
-      )}
-      <Button
-        look="tinted"
-        label="Save and add another"
-        disabled={"categoryId" in blank && !form.dirty}
-        onPress={() => form.submitAndContinue(saveAndAddAnother)}
-      />
-    </>
-  );
 
   return (
     <FormScreen
       form={form}
-      onSave={save}
-      footer={footer}
-      right={
-        justAdded && <TextButton bold label="Done" onPress={form.cancel} />
-      }
-    >
-      <VStack gap="xs">
-        <TextField
-          label="Name"
-          placeholder="What was it for?"
-          autoFocus={!expense}
-          {...form.field("name")}
-          {...enterMovesOn(() => form.focus("amountMinor"))}
+      subtitle={
+        <EventLink
+          event={event}
+          from={home}
+          onChange={(eventId) => form.set({ eventId })}
         />
+      }
+      saveLabel={added ? "Done" : "Save"}
+      onSubmit={added ? form.cancel : () => form.submitAndLeave(save)}
+      footer={<SaveButtons state={state} isNew={!expense} />}
+    >
+      {/* Close together, so that on a small phone they all fit above the keyboard. */}
+      <VStack gap="hair">
+        <Field error={form.errorOf("name")}>
+          <Input
+            label="Name"
+            placeholder="What was it for?"
+            autoFocus={!expense}
+            {...form.field("name")}
+            {...enterMovesOn(() => form.focus("amountMinor"))}
+            onChangeText={autofill.typeName}
+          />
+        </Field>
         <NameSuggestions
+          purchases={purchases}
+          typed={name === expense?.name ? null : name}
+          money={money}
+          onPick={autofill.pick}
+        />
+        <ExpenseAmount
+          form={form}
+          event={event}
+          stored={expense}
+          today={today}
+        />
+        {event.currencySymbol !== home.currencySymbol && (
+          <Announcement type="caption" tone="muted">
+            Another currency. The amount is not converted.
+          </Announcement>
+        )}
+        <CategoryField
+          form={form}
           eventId={event.id}
-          typed={name === expense?.name ? "" : name}
-          onPick={repeat}
+          onChoose={autofill.chooseCategory}
         />
       </VStack>
-      <AmountField money={money} {...form.field("amountMinor")}>
-        <Outcome event={outcome} today={today} />
-      </AmountField>
-      <CategoryField form={form} />
       <DayField
         value={date}
         today={today}
@@ -155,6 +97,7 @@ export function ExpenseForm({ event, spending, expense }: Props): ReactNode {
         multiline
         {...form.field("note")}
       />
+      {expense && <FormActions {...state} expense={expense} />}
     </FormScreen>
   );
 }

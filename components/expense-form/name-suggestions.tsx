@@ -1,46 +1,82 @@
 import { useDeferredValue, useMemo, type ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
-import { HStack } from "@/components/ui/layout";
-import { usePastExpenses } from "@/hooks/data/use-expenses";
+import { HStack, layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { SIZE, SPACE, TYPE } from "@/components/ui/tokens";
+import { useViewport } from "@/components/ui/viewport";
 import { useLabelOf } from "@/hooks/data/use-overview";
-import type { Expense } from "@/libs/records";
+import type { Money } from "@/libs/money/money";
 import { dotted } from "@/libs/text/words";
-import { suggestionsFor } from "@/libs/view/search";
+import {
+  suggestionsFor,
+  type Purchase,
+  type Purchases,
+} from "@/libs/view/suggestions";
 
-const MOST_SUGGESTIONS = 4;
+type Props = {
+  purchases: Purchases;
+  /** Null for a name that needs no help. */
+  typed: string | null;
+  money: Money;
+  onPick(purchase: Purchase): void;
+};
 
-type Props = { eventId: string; typed: string; onPick(past: Expense): void };
-
-export function NameSuggestions({ eventId, typed, onPick }: Props): ReactNode {
+/** A row that keeps its height when it has none, so that nothing moves under the thumb. */
+export function NameSuggestions({
+  purchases,
+  typed,
+  money,
+  onPick,
+}: Props): ReactNode {
   const labelOf = useLabelOf();
-  const past = usePastExpenses(eventId);
   const settled = useDeferredValue(typed);
   const suggestions = useMemo(
-    () => suggestionsFor(settled, past, MOST_SUGGESTIONS),
-    [settled, past],
+    () => (settled === null ? [] : suggestionsFor(settled, purchases)),
+    [settled, purchases],
   );
-  if (suggestions.length === 0) return null;
+  const minHeight = Math.max(
+    SIZE.touch,
+    TYPE.chip.fontSize * 1.25 * useViewport().fontScale + SPACE.lg,
+  );
+
+  const labelFor = ({ latest, own }: Purchase): string =>
+    dotted(
+      latest.name,
+      own
+        ? money.format(latest.amountMinor)
+        : latest.categoryId && labelOf(latest.categoryId).name,
+    );
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-    >
-      <HStack role="group" aria-label="Used before">
-        {suggestions.map((expense) => (
-          <Chip
-            key={expense.id}
-            icon="clock"
-            label={dotted(
-              expense.name,
-              expense.categoryId && labelOf(expense.categoryId).name,
-            )}
-            onPress={() => onPick(expense)}
-          />
-        ))}
-      </HStack>
-    </ScrollView>
+    <View style={[styles.row, { minHeight }]}>
+      {suggestions.length === 0 ? (
+        <Text aria-hidden type="label" tone="muted" style={styles.label}>
+          Amount
+        </Text>
+      ) : (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
+          <HStack role="group" aria-label="Used before" style={layout.gutters}>
+            {suggestions.map((purchase) => (
+              <Chip
+                key={purchase.latest.id}
+                icon="history"
+                label={labelFor(purchase)}
+                onPress={() => onPick(purchase)}
+              />
+            ))}
+          </HStack>
+        </ScrollView>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "flex-end", marginHorizontal: -SPACE.gutter },
+  label: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
+});

@@ -43,7 +43,7 @@ export function PaymentField({ form, money }: Props): ReactNode {
             days={[{ label: "Due date", ...form.dayField("dueDate") }]}
           >
             <AmountInput
-              symbol={money.symbol}
+              money={money}
               label="Paid so far"
               placeholder={money.formatBare(0)}
               {...form.field("paidMinor")}

@@ -10,6 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
+import { Keyboard } from "react-native";
 import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
@@ -17,16 +18,22 @@ import { useListPadding } from "@/components/screen/screen";
 import { ListHeading } from "@/components/ui/list-heading";
 import { useServices } from "@/hooks/app/use-services";
 import { useToday } from "@/hooks/app/use-today";
-import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
+import {
+  useHasSeveralEvents,
+  useLabelOf,
+  useMoney,
+} from "@/hooks/data/use-overview";
 import type { Expense } from "@/libs/records";
 import {
   isExpense,
   withDayHeadings,
   type ListItem,
 } from "@/libs/view/day-groups";
+import { noteExcerpt } from "@/libs/view/search";
 import type { ViewPrefs } from "@/libs/view/view-prefs";
 import { ExpenseRow } from "./expense-row";
-import { useDeleteExpense } from "./use-delete-expense";
+import { useMarkedRow } from "./use-marked-row";
+import { useRowMenu } from "./use-row-menu";
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
 
@@ -44,14 +51,16 @@ const kindOf = (item: ListItem): string =>
 type Props = {
   expenses: readonly Expense[];
   view: ViewPrefs;
-  paddingTop: number;
+  toolbarHeight: number;
+  header: ReactElement | null;
   empty: ReactElement;
 };
 
 export function ExpenseList({
   expenses,
   view,
-  paddingTop,
+  toolbarHeight,
+  header,
   empty,
 }: Props): ReactNode {
   const { dayNames } = useServices();
@@ -59,7 +68,8 @@ export function ExpenseList({
   const money = useMoney(event.currencySymbol);
   const labelOf = useLabelOf();
   const today = useToday();
-  const deleteExpense = useDeleteExpense();
+  const hasOtherEvents = useHasSeveralEvents();
+  const { act, sheet } = useRowMenu(event);
   const onScroll = useCollapseOnScroll(collapse);
 
   const byDay = view.sortField === "date";
@@ -70,6 +80,13 @@ export function ExpenseList({
 
   const list = useRef<FlashListRef<ListItem>>(null);
   useLayoutEffect(() => list.current?.scrollToTop(), [view]);
+  const summaryHeight = collapse.inset + toolbarHeight;
+  const paddingTop = summaryHeight - (collapse.held ? collapse.range : 0);
+  const markedId = useMarkedRow(
+    list,
+    items,
+    () => summaryHeight - collapse.shrunk.get(),
+  );
 
   function renderItem({
     item,
@@ -93,24 +110,33 @@ export function ExpenseList({
         day={byDay ? null : dayNames.brief(item.date, today)}
         first={!isExpense(items[index - 1])}
         last={!isExpense(items[index + 1])}
-        onDelete={deleteExpense}
+        note={noteExcerpt(item, view.filter.text)}
+        marked={item.id === markedId}
+        hasOtherEvents={hasOtherEvents}
+        onAction={act}
       />
     );
   }
 
   return (
-    <AnimatedList
-      ref={list}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      onScroll={onScroll}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={{ initialDrawBatchSize: FIRST_SCREENFUL }}
-      ListEmptyComponent={empty}
-      contentContainerStyle={{ ...useListPadding(), paddingTop }}
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <>
+      <AnimatedList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        onScroll={onScroll}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={{ initialDrawBatchSize: FIRST_SCREENFUL }}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={{ ...useListPadding(), paddingTop }}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {sheet}
+    </>
   );
 }

@@ -1,20 +1,23 @@
 import { router } from "expo-router";
-import { memo, useCallback, type ReactNode } from "react";
-import { showToast } from "@/components/overlays/toast";
+import { memo, type ReactNode } from "react";
 import { GroupSlice, useListStyles } from "@/components/ui/list";
 import { Tappable } from "@/components/ui/tappable";
+import { themed } from "@/components/ui/theme";
 import type { CategoryLabel } from "@/libs/categories/categories";
 import type { Day } from "@/libs/days";
-import { explain } from "@/libs/errors";
 import type { Money } from "@/libs/money/money";
 import { netOf } from "@/libs/money/totals";
 import type { Expense } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { dotted, spoken } from "@/libs/text/words";
+import {
+  actionsFor,
+  EXPENSE_ACTIONS,
+  type ExpenseAction,
+} from "./expense-actions";
 import { ExpenseSummary, remarkOn } from "./expense-summary";
 import { SwipeToDelete } from "./swipe-to-delete";
-
-const ACTIONS = [{ name: "delete", label: "Delete expense" }];
+import type { RowMenu } from "./use-row-menu";
 
 type Props = {
   expense: Expense;
@@ -23,9 +26,12 @@ type Props = {
   today: Day;
   /** Null under a heading that names the day. */
   day: string | null;
+  note: string | null;
   first: boolean;
   last: boolean;
-  onDelete(expense: Expense): Promise<void>;
+  marked: boolean;
+  hasOtherEvents: boolean;
+  onAction: RowMenu["act"];
 };
 
 export const ExpenseRow = memo(function ExpenseRow({
@@ -34,27 +40,28 @@ export const ExpenseRow = memo(function ExpenseRow({
   money,
   today,
   day,
+  note,
   first,
   last,
-  onDelete,
+  marked,
+  hasOtherEvents,
+  onAction,
 }: Props): ReactNode {
   const list = useListStyles();
+  const styles = useStyles();
   const amount = money.format(netOf(expense));
   const remark = remarkOn(expense, money, today);
-
-  const remove = useCallback(async () => {
-    try {
-      await onDelete(expense);
-      return true;
-    } catch (error) {
-      showToast(explain(error).title);
-      return false;
-    }
-  }, [expense, onDelete]);
+  const actions = actionsFor(expense, hasOtherEvents).map((name) => ({
+    name,
+    label: EXPENSE_ACTIONS[name].label,
+  }));
 
   return (
     <GroupSlice first={first} last={last}>
-      <SwipeToDelete id={expense.id} onDelete={remove}>
+      <SwipeToDelete
+        id={expense.id}
+        onDelete={() => onAction(expense, "delete")}
+      >
         {(swiping) => (
           <Tappable
             aria-label={spoken(
@@ -65,21 +72,22 @@ export const ExpenseRow = memo(function ExpenseRow({
               day,
               expense.note,
             )}
-            accessibilityActions={ACTIONS}
+            accessibilityActions={actions}
             onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === "delete" && remove()
+              onAction(expense, nativeEvent.actionName as ExpenseAction)
             }
             onPress={() =>
               swiping ||
               router.navigate(routes.expenseForm(expense.eventId, expense.id))
             }
-            style={list.row}
+            onLongPress={() => swiping || onAction(expense, "menu")}
+            style={[list.row, marked && styles.marked]}
           >
             <ExpenseSummary
               name={expense.name}
               category={category}
               detail={{
-                text: dotted(category.name, day, expense.note),
+                text: dotted(category.name, day, note?.replace(/\s+/g, " ")),
                 tone: "muted",
               }}
               amount={amount}
@@ -91,3 +99,7 @@ export const ExpenseRow = memo(function ExpenseRow({
     </GroupSlice>
   );
 });
+
+const useStyles = themed(({ accentTint }) => ({
+  marked: { backgroundColor: accentTint },
+}));

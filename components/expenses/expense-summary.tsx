@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { CategoryTile } from "@/components/categories/category-tile";
 import { Figure } from "@/components/ui/figure";
 import { VStack } from "@/components/ui/layout";
 import { NameAndAmount } from "@/components/ui/name-and-amount";
@@ -9,7 +10,6 @@ import type { CategoryLabel } from "@/libs/categories/categories";
 import type { Day } from "@/libs/days";
 import type { Money } from "@/libs/money/money";
 import { isOverdue, owedOn, type Charge } from "@/libs/money/totals";
-import { CategoryTile } from "./category-tile";
 
 export type Remark = { text: string; tone: Tone };
 

@@ -1,16 +1,31 @@
 import { router } from "expo-router";
-import { useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { FilterControl } from "@/components/filter/filter-control";
 import { Notice } from "@/components/screen/notice";
+import { Chip } from "@/components/ui/chip";
+import { Figure } from "@/components/ui/figure";
+import { HStack, layout } from "@/components/ui/layout";
+import { SPACE } from "@/components/ui/tokens";
 import { useHeight } from "@/components/ui/use-height";
-import { useMoney } from "@/hooks/data/use-overview";
+import { useServices } from "@/hooks/app/use-services";
+import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
 import { sumOf } from "@/libs/money/totals";
 import { routes } from "@/libs/routes";
-import { applyFilter, countFilters, NO_FILTER } from "@/libs/view/filter";
+import { counted, dotted, formatCount } from "@/libs/text/words";
+import { describeFilter } from "@/libs/view/describe-filter";
+import {
+  applyFilter,
+  countFilters,
+  NO_FILTER,
+  type Filter,
+} from "@/libs/view/filter";
 import { ExpenseList } from "./expense-list";
+import { NoMatches } from "./no-matches";
 import { PinnedToolbar } from "./pinned-toolbar";
+import { SearchField } from "./search-field";
 import { SortControl } from "./sort-control";
 
 export function ExpensesTab({
@@ -19,8 +34,13 @@ export function ExpensesTab({
   changeView,
 }: Spending): ReactNode {
   const { event, collapse } = useOpenEvent();
+  const { dayNames } = useServices();
   const money = useMoney(event.currencySymbol);
+  const labelOf = useLabelOf();
   const [toolbarHeight, onToolbarLayout] = useHeight(52);
+  const { held: searching, hold: setSearching } = collapse;
+  const hasAny = expenses.length > 0;
+  useEffect(() => () => setSearching(false), [setSearching, hasAny]);
 
   const { filter } = view;
   const shown = useMemo(
@@ -28,43 +48,74 @@ export function ExpensesTab({
     [expenses, filter],
   );
   const filterCount = countFilters(filter);
-  const clearFilters = (): void => changeView({ filter: NO_FILTER });
-  const hasAny = expenses.length > 0;
+  const setFilter = (next: Filter): void => changeView({ filter: next });
+  const search = (text: string): void => setFilter({ ...filter, text });
+
+  function closeSearch(): void {
+    setSearching(false);
+    search("");
+  }
+
+  const header = filterCount > 0 && shown.length > 0 && (
+    <Figure type="caption" tone="muted" style={styles.header}>
+      {dotted(
+        `${formatCount(shown.length)} of ${counted(expenses.length, "expense")}`,
+        describeFilter(searching ? { ...filter, text: "" } : filter, {
+          labelOf,
+          money,
+          nameDay: dayNames.plain,
+        }),
+      )}
+    </Figure>
+  );
 
   return (
     <>
       {hasAny && (
-        <PinnedToolbar
-          onLayout={onToolbarLayout}
-          left={
-            <SortControl
-              sort={view}
-              brief={filterCount > 0}
-              onChange={changeView}
+        <PinnedToolbar onLayout={onToolbarLayout}>
+          {searching ? (
+            <SearchField
+              text={filter.text}
+              onChange={search}
+              onClose={closeSearch}
             />
-          }
-          right={
-            <FilterControl
-              count={filterCount}
-              subtotal={money.format(sumOf(shown))}
-              onOpen={() => router.navigate(routes.filter(event.id))}
-              onClear={clearFilters}
-            />
-          }
-        />
+          ) : (
+            <HStack spread gap="xs" style={layout.fill}>
+              <SortControl
+                sort={view}
+                brief={filterCount > 0}
+                onChange={changeView}
+              />
+              <Chip
+                onPage
+                icon="search"
+                aria-label="Search"
+                onPress={() => setSearching(true)}
+              />
+            </HStack>
+          )}
+          <FilterControl
+            summary={
+              filterCount > 0
+                ? dotted(
+                    counted(filterCount, "filter"),
+                    money.format(sumOf(shown)),
+                  )
+                : null
+            }
+            onOpen={() => router.navigate(routes.filter(event.id))}
+            onClear={searching ? undefined : () => setFilter(NO_FILTER)}
+          />
+        </PinnedToolbar>
       )}
       <ExpenseList
         expenses={shown}
         view={view}
-        paddingTop={collapse.inset + (hasAny ? toolbarHeight : 0)}
+        toolbarHeight={hasAny ? toolbarHeight : 0}
+        header={header || null}
         empty={
           hasAny ? (
-            <Notice
-              icon="search"
-              title="No matches"
-              detail="No expense fits all of your filters."
-              action={{ label: "Clear filters", onPress: clearFilters }}
-            />
+            <NoMatches filter={filter} money={money} onChange={setFilter} />
           ) : (
             <Notice
               icon="shopping-bag"
@@ -77,3 +128,7 @@ export function ExpensesTab({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+});

@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import type { ViewProps } from "react-native";
 import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useRising } from "@/components/event-detail/use-collapse";
 import { themed } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
 
-type Props = Pick<ViewProps, "onLayout"> & {
-  left: ReactNode;
-  right: ReactNode;
-};
+/** For each word of a chip, so that three fit the line at any text size. */
+export const TOOLBAR_WORD_ROOM = 56;
+
+type Props = Pick<ViewProps, "onLayout" | "children">;
 
 /** Stays under the tab bar, and rises with it as the hero card shrinks. */
-export function PinnedToolbar({ left, right, onLayout }: Props): ReactNode {
+export function PinnedToolbar({ children, onLayout }: Props): ReactNode {
   const { collapse } = useOpenEvent();
   const styles = useStyles();
   const rising = useRising(collapse);
@@ -22,8 +22,7 @@ export function PinnedToolbar({ left, right, onLayout }: Props): ReactNode {
       onLayout={onLayout}
       style={[styles.toolbar, { top: collapse.inset }, rising]}
     >
-      {left}
-      <View style={styles.right}>{right}</View>
+      {children}
     </Animated.View>
   );
 }
@@ -36,10 +35,8 @@ const useStyles = themed(({ page }) => ({
     right: SPACE.gutter,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     paddingBottom: SPACE.sm,
     backgroundColor: page,
   },
-  right: { maxWidth: "61%" },
 }));

@@ -5,7 +5,9 @@ import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/components/ui/icon-set";
 import { ListRow } from "@/components/ui/list";
+import { useViewport } from "@/components/ui/viewport";
 import type { Sort } from "@/libs/view/sort";
+import { TOOLBAR_WORD_ROOM } from "./pinned-toolbar";
 
 type Choice = {
   name: string;
@@ -39,6 +41,9 @@ function nameOf({ sortField, sortDir }: Sort): string {
   return `${FIELDS[sortField].name}, ${FIELDS[sortField].orders[sortDir]}`;
 }
 
+/** A narrower screen has no room for the longest name beside Search and Filter. */
+const FULL_NAME_WIDTH = 360;
+
 type Props = {
   sort: Sort;
   /** Names the field alone, to leave room for the filter's subtotal. */
@@ -48,6 +53,7 @@ type Props = {
 
 export function SortControl({ sort, brief, onChange }: Props): ReactNode {
   const [open, setOpen] = useState(false);
+  const { width, fontScale } = useViewport();
   const current = nameOf(sort);
 
   function choose(next: Sort): void {
@@ -60,7 +66,12 @@ export function SortControl({ sort, brief, onChange }: Props): ReactNode {
       <Chip
         onPage
         icon={sort.sortDir === "asc" ? "arrow-up" : "arrow-down"}
-        label={brief ? FIELDS[sort.sortField].name : current}
+        room={TOOLBAR_WORD_ROOM}
+        label={
+          brief || width < FULL_NAME_WIDTH * fontScale
+            ? FIELDS[sort.sortField].name
+            : current
+        }
         aria-label={`Sort: ${current}`}
         onPress={() => setOpen(true)}
       />

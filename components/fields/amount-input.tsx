@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
+import { Figure } from "@/components/ui/figure";
 import { useFit } from "@/components/ui/fitted-text";
 import { Text } from "@/components/ui/text";
 import { widthInEms } from "@/components/ui/text-width";
 import { SIZE, SPACE, TYPE } from "@/components/ui/tokens";
 import { useViewport } from "@/components/ui/viewport";
+import { resultOfSum } from "@/libs/money/calculate";
+import type { Money } from "@/libs/money/money";
 import { Field, Input, type InputProps } from "./field";
 import { inFieldRow } from "./field-row";
 
@@ -12,9 +15,11 @@ const BOX_EDGES = (SPACE.md + SIZE.border) * 2 + SPACE.sm;
 
 /** A labelled amount for a `FieldRow`. Its box widens, and then its digits shrink, so that every one shows. */
 export function AmountInput({
-  symbol,
+  money,
   ...props
-}: InputProps & { symbol: string; value: string }): ReactNode {
+}: InputProps & { money: Money; value: string }): ReactNode {
+  const { symbol } = money;
+  const sum = resultOfSum(props.value, money);
   const { width, fontScale } = useViewport();
   const ems = widthInEms(symbol + props.value);
   const fit = useFit(ems, "body", width - SPACE.gutter * 2 - BOX_EDGES);
@@ -34,6 +39,11 @@ export function AmountInput({
           )
         }
       />
+      {sum && (
+        <Figure type="caption" tone="muted">
+          = {sum}
+        </Figure>
+      )}
     </Field>
   );
 }

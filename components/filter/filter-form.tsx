@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { CategoryChips } from "@/components/categories/category-chips";
 import type { SpendingProps } from "@/components/event-detail/with-spending";
 import { AmountInput } from "@/components/fields/amount-input";
 import { DayFields } from "@/components/fields/day-fields";
@@ -6,9 +7,7 @@ import { Field, Input } from "@/components/fields/field";
 import { FieldRow } from "@/components/fields/field-row";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Button, TextButton } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
-import { HStack } from "@/components/ui/layout";
 import { useCategories, useMoney } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
 import { toggled } from "@/libs/collections";
@@ -57,7 +56,7 @@ export function FilterForm({
   return (
     <FormScreen
       form={form}
-      onSave={apply}
+      onSubmit={finish}
       saveLabel="Done"
       left={
         <TextButton
@@ -79,18 +78,14 @@ export function FilterForm({
         {...form.field("text")}
       />
       <Field label="Categories">
-        <HStack wrap role="group" aria-label="Categories">
-          {[...categories, UNCATEGORISED].map(({ id, name, colour }) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={name}
-              colour={colour}
-              chosen={chosen.includes(id)}
-              onPress={() => form.set(choiceOf(toggled(chosen, id)))}
-            />
-          ))}
-        </HStack>
+        <CategoryChips
+          role="checkbox"
+          label="Categories"
+          noneLabel={UNCATEGORISED.name}
+          eventId={event.id}
+          chosen={chosen}
+          onPress={(id) => form.set(choiceOf(toggled(chosen, id)))}
+        />
       </Field>
       <DayFields
         days={[
@@ -100,13 +95,13 @@ export function FilterForm({
       />
       <FieldRow>
         <AmountInput
-          symbol={money.symbol}
+          money={money}
           label="Minimum"
           placeholder="Any"
           {...form.field("minMinor")}
         />
         <AmountInput
-          symbol={money.symbol}
+          money={money}
           label="Maximum"
           placeholder="Any"
           {...form.field("maxMinor")}

@@ -8,10 +8,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
+import { Figure } from "@/components/ui/figure";
 import { FittedText } from "@/components/ui/fitted-text";
-import { HStack, layout } from "@/components/ui/layout";
+import { HStack, layout, VStack } from "@/components/ui/layout";
 import { useScreenChange } from "@/components/ui/tap-shield";
-import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { ModalPanel } from "./modal-panel";
@@ -83,13 +83,24 @@ function Overlay({
 }
 
 /** A short choice at the bottom of the screen. */
-export function Sheet({ children, ...props }: Props): ReactNode {
+export function Sheet({
+  subtitle,
+  children,
+  ...props
+}: Props & { subtitle?: string }): ReactNode {
   return (
     <Overlay {...props} kind="sheet">
       <HStack style={useStyles().sheetHeader}>
-        <Text role="heading" type="header" style={layout.fill}>
-          {props.title}
-        </Text>
+        <VStack fill gap="hair">
+          <FittedText role="heading" type="header" lines={3}>
+            {props.title}
+          </FittedText>
+          {subtitle && (
+            <Figure type="caption" tone="muted">
+              {subtitle}
+            </Figure>
+          )}
+        </VStack>
         <IconButton bare icon="x" label="Close" onPress={props.onClose} />
       </HStack>
       {children}
@@ -118,7 +129,11 @@ const useStyles = themed(({ scrim, card }) => ({
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
   },
-  sheetHeader: { padding: SPACE.sm, paddingLeft: SPACE.gutter },
+  sheetHeader: {
+    padding: SPACE.md,
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.sm,
+  },
   dialog: { maxWidth: 400, borderRadius: RADIUS.hero },
   dialogContent: { gap: SPACE.md, padding: SPACE.lg },
 }));

@@ -33,7 +33,6 @@ export function PaymentForm({
     subject: () => dotted(expense.name, event.name),
     schema: () => paymentFormSchema(money, owed),
     initial: { amountMinor: asTyped(owed, money), dueDate: expense.dueDate },
-    savesUntouched: true,
   });
   const rest = owed - minorIn(form.values.amountMinor, money);
   const soFar = `${money.format(expense.amountMinor - owed)} of ${money.format(expense.amountMinor)} paid`;
@@ -41,27 +40,35 @@ export function PaymentForm({
   return (
     <FormScreen
       form={form}
-      onSave={(payment) => recordPayment(expense, payment)}
+      onSubmit={() =>
+        form.submitAnyway((payment) => recordPayment(expense, payment))
+      }
     >
       <VStack>
         <Figure type="detail" tone="muted">
           {dotted(expense.name, soFar)}
         </Figure>
         <AmountField
+          form={form}
           money={money}
           selectTextOnFocus={!form.dirty}
-          {...form.field("amountMinor")}
-        >
-          <Figure type="caption" tone={rest < 0 ? "danger" : "muted"}>
-            {rest > 0 && (
-              <>
-                Leaves <Strong tone="text">{money.format(rest)}</Strong> to pay
-              </>
-            )}
-            {rest === 0 && "Pays it in full"}
-            {rest < 0 && `${money.format(-rest)} more than is owed`}
-          </Figure>
-        </AmountField>
+          outcome={
+            <>
+              {rest > 0 && (
+                <>
+                  Leaves <Strong tone="text">{money.format(rest)}</Strong> to
+                  pay
+                </>
+              )}
+              {rest === 0 && "Pays it in full"}
+              {rest < 0 && (
+                <Strong tone="danger">
+                  {money.format(-rest)} more than is owed
+                </Strong>
+              )}
+            </>
+          }
+        />
       </VStack>
       {rest > 0 && (
         <DayFields

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { CategoryTile } from "@/components/categories/category-tile";
 import { Figure } from "@/components/ui/figure";
-import { Swatch } from "@/components/ui/icon";
 import { HStack, layout } from "@/components/ui/layout";
 import { useListStyles } from "@/components/ui/list";
 import { NameAndAmount } from "@/components/ui/name-and-amount";
@@ -20,7 +20,7 @@ export function LegendRow({
   money: Money;
   onPress(): void;
 }): ReactNode {
-  const { name, colour } = slice.category;
+  const { name } = slice.category;
   const amount = money.format(slice.amountMinor);
   const share = slice.share === null ? null : money.formatShare(slice.share);
 
@@ -31,7 +31,7 @@ export function LegendRow({
       onPress={onPress}
       style={[useListStyles().row, styles.row]}
     >
-      <Swatch colour={colour} />
+      <CategoryTile category={slice.category} size={SIZE.smallTile} />
       <NameAndAmount name={name} type="body">
         <HStack wrap style={layout.shrink}>
           <Figure type="strong">{amount}</Figure>

@@ -1,4 +1,5 @@
 import { useTabTrigger } from "expo-router/ui";
+import { useStore } from "jotai";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
@@ -10,16 +11,19 @@ import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
 import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
+import { differs } from "@/libs/forms/edits";
 import { slicesOf } from "@/libs/report/breakdown";
-import { choiceOf, NO_FILTER } from "@/libs/view/filter";
+import { choiceOf, countFilters, NO_FILTER } from "@/libs/view/filter";
+import { offerUndo } from "@/state/undo";
 import { Donut } from "./donut";
 import { LegendRow } from "./legend-row";
 
 /** Always covers the whole event, whatever the filter. */
-export function ReportTab({ expenses, changeView }: Spending): ReactNode {
+export function ReportTab({ expenses, view, changeView }: Spending): ReactNode {
   const { event, collapse } = useOpenEvent();
   const { switchTab } = useTabTrigger({ name: "Expenses" });
   const money = useMoney(event.currencySymbol);
+  const store = useStore();
   const labelOf = useLabelOf();
   const slices = useMemo(
     () => slicesOf(expenses, labelOf),
@@ -27,7 +31,15 @@ export function ReportTab({ expenses, changeView }: Spending): ReactNode {
   );
 
   function showExpenses(categoryId: string | null): void {
-    changeView({ filter: { ...NO_FILTER, ...choiceOf([categoryId]) } });
+    const { filter } = view;
+    const next = { ...NO_FILTER, ...choiceOf([categoryId]) };
+    changeView({ filter: next });
+    if (countFilters(filter) > 0 && differs(filter, next)) {
+      offerUndo(store, {
+        message: "Replaced your filter",
+        undo: () => changeView({ filter }),
+      });
+    }
     switchTab("Expenses", {});
   }
 

@@ -7,12 +7,11 @@ import { ModalScreen } from "./modal-screen";
 
 type Props<Input, Fields> = {
   form: Form<Input, Fields>;
-  /** The form closes once this has succeeded. */
-  onSave(fields: Fields): Promise<unknown> | void;
+  onSubmit(): void;
   saveLabel?: string;
-  /** These take the places of Cancel and Save. */
+  subtitle?: ReactNode;
+  /** Takes the place of Cancel. */
   left?: ReactNode;
-  right?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -20,10 +19,10 @@ type Props<Input, Fields> = {
 /** A form under the Cancel, title and Save header. */
 export function FormScreen<Input, Fields>({
   form,
-  onSave,
+  onSubmit,
   saveLabel = "Save",
+  subtitle,
   left,
-  right,
   footer,
   children,
 }: Props<Input, Fields>): ReactNode {
@@ -33,15 +32,8 @@ export function FormScreen<Input, Fields>({
       busy={form.busy}
       failure={form.failure}
       left={left ?? <TextButton label="Cancel" onPress={form.cancel} />}
-      right={
-        right ?? (
-          <TextButton
-            bold
-            label={saveLabel}
-            onPress={() => form.submitAndLeave(onSave)}
-          />
-        )
-      }
+      right={<TextButton bold label={saveLabel} onPress={onSubmit} />}
+      subtitle={subtitle}
       footer={footer}
     >
       <ModalBody>{children}</ModalBody>

@@ -53,5 +53,5 @@ export function ModalBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.sm },
+  body: { gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.xs },
 });

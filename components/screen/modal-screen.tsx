@@ -19,6 +19,7 @@ export const FooterHeightContext = createContext(0);
 
 type Props = {
   title: string;
+  subtitle?: ReactNode;
   left: ReactNode;
   right?: ReactNode;
   /** While a write is under way there is nothing to tap. */
@@ -34,6 +35,7 @@ type Props = {
 /** The frame of a modal route: a sheet on iOS, and the full screen elsewhere. */
 export function ModalScreen({
   title,
+  subtitle,
   left,
   right,
   busy = false,
@@ -66,6 +68,7 @@ export function ModalScreen({
                 >
                   {title}
                 </FittedText>
+                {subtitle}
               </View>
               <View style={styles.right}>{busy ? <Spinner /> : right}</View>
             </HStack>
@@ -101,8 +104,8 @@ const TITLE_ROOM = 120;
 const useStyles = themed(({ card }) => ({
   header: {
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.xs,
+    paddingTop: 10,
+    paddingBottom: SPACE.hair,
   },
   left: { minWidth: SIDE, alignItems: "flex-start" },
   right: { minWidth: SIDE, alignItems: "flex-end" },
@@ -110,8 +113,8 @@ const useStyles = themed(({ card }) => ({
 
   footer: {
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
+    paddingTop: 6,
+    paddingBottom: SPACE.sm,
     backgroundColor: card,
   },
 }));

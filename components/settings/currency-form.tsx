@@ -54,7 +54,7 @@ export function CurrencyForm(): ReactNode {
     });
 
   return (
-    <FormScreen form={form} onSave={save}>
+    <FormScreen form={form} onSubmit={() => form.submitAndLeave(save)}>
       <VStack
         accessible
         gap="hair"

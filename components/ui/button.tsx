@@ -5,7 +5,6 @@ import { Icon } from "./icon";
 import type { IconName } from "./icon-set";
 import { layout } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
-import { Text } from "./text";
 import { themed, usePalette } from "./theme";
 import { RADIUS, SIZE, SPACE, type Tone } from "./tokens";
 
@@ -25,9 +24,14 @@ type Props = Omit<TappableProps, "children"> & { label: string };
 export function Button({
   label,
   look = "primary",
+  room,
   style,
   ...props
-}: Props & { look?: keyof typeof LOOKS }): ReactNode {
+}: Props & {
+  look?: keyof typeof LOOKS;
+  /** The width that its label must keep to, on one line. */
+  room?: number;
+}): ReactNode {
   const { ground, ink } = LOOKS[look];
   return (
     <Tappable
@@ -39,9 +43,15 @@ export function Button({
         style,
       ]}
     >
-      <Text type="strong" tone={ink} centred>
+      <FittedText
+        type="strong"
+        tone={ink}
+        room={room}
+        lines={room ? 1 : undefined}
+        centred
+      >
         {label}
-      </Text>
+      </FittedText>
     </Tappable>
   );
 }

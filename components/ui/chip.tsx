@@ -1,27 +1,32 @@
 import type { ReactNode } from "react";
-import { Icon, Swatch } from "./icon";
+import { FittedText } from "./fitted-text";
+import { Icon } from "./icon";
 import type { IconName } from "./icon-set";
-import { HStack, layout } from "./layout";
+import { HStack } from "./layout";
 import { Tappable, type TappableProps } from "./tappable";
-import { Text } from "./text";
 import { themed } from "./theme";
 import { RADIUS, SIZE, SPACE } from "./tokens";
 
 type Props = Omit<TappableProps, "children"> & {
-  label: string;
+  /** A chip that is only an icon needs an `aria-label` in its place. */
+  label?: string;
   icon?: IconName;
-  colour?: string;
+  /** Takes the place of the icon. */
+  lead?: ReactNode;
   chosen?: boolean;
   /** For a chip that stands on the page, and not on a form. */
   onPage?: boolean;
+  /** For each word, where chips must share a line. */
+  room?: number;
 };
 
 export function Chip({
   label,
   icon,
-  colour,
+  lead,
   chosen,
   onPage,
+  room,
   role = "button",
   ...props
 }: Props): ReactNode {
@@ -39,11 +44,12 @@ export function Chip({
       <HStack
         style={[styles.pill, onPage && styles.onPage, chosen && styles.chosen]}
       >
-        {icon && <Icon name={icon} size={15} tone={tone} />}
-        {colour && <Swatch colour={colour} />}
-        <Text type="chip" tone={tone} style={layout.shrink}>
-          {label}
-        </Text>
+        {icon ? <Icon name={icon} size={15} tone={tone} /> : lead}
+        {label && (
+          <FittedText type="chip" tone={tone} room={room}>
+            {label}
+          </FittedText>
+        )}
       </HStack>
     </Tappable>
   );

@@ -10,14 +10,18 @@ export function Icon({
   name,
   size = 20,
   tone = "text",
+  colour,
 }: {
   name: IconName;
   size?: number;
   tone?: Tone;
+  /** Takes the place of the tone. */
+  colour?: string;
 }): ReactNode {
+  const palette = usePalette();
   const Drawing = ICONS[name];
   return (
-    <Drawing size={size} color={usePalette()[tone]} style={layout.rigid} />
+    <Drawing size={size} color={colour ?? palette[tone]} style={layout.rigid} />
   );
 }
 
@@ -28,16 +32,31 @@ export function IconTile({
   size = SIZE.tile,
   tone = "accent",
 }: TileProps): ReactNode {
-  const backgroundColor = usePalette()[`${tone}Tint`];
+  return (
+    <Tile size={size} colour={usePalette()[`${tone}Tint`]}>
+      <Icon name={name} size={size / 2} tone={tone} />
+    </Tile>
+  );
+}
+
+export function Tile({
+  size,
+  colour,
+  children,
+}: {
+  size: number;
+  colour: string;
+  children: ReactNode;
+}): ReactNode {
   const borderRadius = (RADIUS.field * size) / SIZE.tile;
   return (
     <View
       style={[
         layout.centred,
-        { width: size, height: size, borderRadius, backgroundColor },
+        { width: size, height: size, borderRadius, backgroundColor: colour },
       ]}
     >
-      <Icon name={name} size={size / 2} tone={tone} />
+      {children}
     </View>
   );
 }

@@ -112,7 +112,11 @@ export function ListRow({
       style={useListStyles().row}
     >
       {icon ? (
-        <IconTile name={icon} size={34} tone={danger ? "danger" : "accent"} />
+        <IconTile
+          name={icon}
+          size={SIZE.smallTile}
+          tone={danger ? "danger" : "accent"}
+        />
       ) : (
         lead
       )}

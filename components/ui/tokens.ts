@@ -76,6 +76,7 @@ export const RADIUS = {
 } as const;
 export const SIZE = {
   border: 1.5,
+  smallTile: 34,
   chip: 36,
   tile: 40,
   touch: 44,
@@ -100,6 +101,7 @@ const FONT = {
 export const TYPE = {
   heroFigure: { fontFamily: FONT.bold, fontSize: 36, letterSpacing: -1 },
   pageTitle: { fontFamily: FONT.bold, fontSize: 34, letterSpacing: -0.8 },
+  amount: { fontFamily: FONT.bold, fontSize: 30, letterSpacing: -0.6 },
   key: { fontFamily: FONT.regular, fontSize: 30 },
   cardFigure: { fontFamily: FONT.bold, fontSize: 24, letterSpacing: -0.6 },
   title: { fontFamily: FONT.bold, fontSize: 21, letterSpacing: -0.3 },

@@ -1,12 +1,15 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo } from "react";
 import type { Expense } from "@/libs/records";
 import type { EventSummary } from "@/libs/repository";
+import { purchasesIn, type Purchases } from "@/libs/view/suggestions";
 import { expenseListQuery, latestExpensesQuery } from "@/state/queries";
 import { useServices } from "../app/use-services";
 
 /** Fewer expenses than this are read within a frame or two. */
 const LONG_LIST = 500;
+
+const NONE: readonly Expense[] = [];
 
 /** Reads a long list ahead, so that it is ready when its event is opened. */
 export function useReadAhead({ id, expenseCount }: EventSummary): void {
@@ -18,16 +21,20 @@ export function useReadAhead({ id, expenseCount }: EventSummary): void {
   }, [isLong, id, cache, services]);
 }
 
-/** An event's own expenses, and the latest of every other event. */
-export function usePastExpenses(eventId: string): Expense[] {
+/** What was bought for an event, and lately for the others. It is worked out after the form has drawn. */
+export function usePurchases(eventId: string): Purchases {
   const services = useServices();
-  const own = useQuery(expenseListQuery(services, eventId)).data?.expenses;
-  const { data: latest } = useQuery(latestExpensesQuery(services));
+  const list = useQuery(expenseListQuery(services, eventId)).data;
+  const own = useDeferredValue(list?.expenses ?? NONE, NONE);
+  const latest = useDeferredValue(
+    useQuery(latestExpensesQuery(services)).data ?? NONE,
+  );
   return useMemo(
     () =>
-      (latest ?? [])
-        .filter((expense) => expense.eventId !== eventId)
-        .concat(own ?? []),
+      purchasesIn(
+        eventId,
+        latest.filter((expense) => expense.eventId !== eventId).concat(own),
+      ),
     [latest, own, eventId],
   );
 }

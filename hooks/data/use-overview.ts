@@ -47,3 +47,7 @@ export function useMoney(symbol: string): Money {
   const { locale } = useServices();
   return useMemo(() => createMoney(locale, symbol), [locale, symbol]);
 }
+
+export function useHasSeveralEvents(): boolean {
+  return useOverview(({ events }) => events.length > 1);
+}

@@ -4,9 +4,10 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { withView, type EventExpenses } from "@/libs/view/expense-list";
+import type { EventExpenses } from "@/libs/view/expense-list";
 import { withKnownCategories } from "@/libs/view/filter";
-import { writeViewPrefs, type ViewPrefs } from "@/libs/view/view-prefs";
+import type { ViewPrefs } from "@/libs/view/view-prefs";
+import { changeView } from "@/state/change-view";
 import { expenseListQuery } from "@/state/queries";
 import { useServices } from "../app/use-services";
 import { useCategories } from "./use-overview";
@@ -21,11 +22,10 @@ export function useSpending(eventId: string): {
   query: UseQueryResult;
 } {
   const services = useServices();
-  const { preferences, locale, logError } = services;
+
   const cache = useQueryClient();
   const categories = useCategories();
-  const options = expenseListQuery(services, eventId);
-  const query = useQuery(options);
+  const query = useQuery(expenseListQuery(services, eventId));
 
   const { expenses, view: stored } = query.data ?? {};
   const view = useMemo(
@@ -37,17 +37,11 @@ export function useSpending(eventId: string): {
     [stored, categories],
   );
 
-  function changeView(change: Partial<ViewPrefs>): void {
-    const next = cache.setQueryData<EventExpenses>(
-      options.queryKey,
-      (list) => list && withView(list, change, locale.tag),
-    );
-    // On a full disk the choice still holds until the app closes.
-    if (next) writeViewPrefs(preferences, eventId, next.view).catch(logError);
-  }
+  const change = (part: Partial<ViewPrefs>): void =>
+    changeView(cache, services, eventId, part);
 
   return {
-    spending: expenses && view ? { expenses, view, changeView } : null,
+    spending: expenses && view ? { expenses, view, changeView: change } : null,
     query,
   };
 }

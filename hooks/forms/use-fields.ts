@@ -12,8 +12,12 @@ type TextKey<Input> = {
 }[keyof Input] &
   string;
 
+type Selection = { start: number; end: number };
+
 export type FieldBinding = {
   value: string;
+  selection: Selection | undefined;
+  onPressIn(): void;
   error: string | undefined;
   onChangeText(text: string): void;
   ref(input: TextInput | null): void;
@@ -38,7 +42,8 @@ export type FormFields<Input> = {
   /** The props that tie a text field to a value. */
   field(name: TextKey<Input>): FieldBinding;
   dayField(name: TextKey<Input>): DayBinding;
-  focus(name: TextKey<Input>): void;
+  /** A selection holds until the person types or taps in the field. */
+  focus(name: TextKey<Input>, selection?: Selection): void;
 };
 
 export type FieldOptions<Input, Fields> = {
@@ -55,6 +60,10 @@ export function useFields<Input extends object, Fields extends object>({
   initial,
   eager = false,
 }: FieldOptions<Input, Fields>): FormFields<Input> {
+  const [selected, setSelected] = useState<{
+    name: string;
+    selection: Selection;
+  } | null>(null);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const {
     values: edits,
@@ -76,7 +85,10 @@ export function useFields<Input extends object, Fields extends object>({
   const values = { ...initial, ...edits };
   const errorOf = (name: keyof Input): string | undefined =>
     errors[name] as string | undefined;
-  const focus = (name: string): void => inputs.get(name)?.focus();
+  function focus(name: string, selection?: Selection): void {
+    setSelected(selection ? { name, selection } : null);
+    inputs.get(name)?.focus();
+  }
 
   function set(change: Partial<Input>): void {
     // Once a message shows, it goes with the keystroke that mends it.
@@ -101,7 +113,12 @@ export function useFields<Input extends object, Fields extends object>({
     field: (name) => ({
       value: String(values[name] ?? ""),
       error: errorOf(name),
-      onChangeText: (text) => set({ [name]: text } as Partial<Input>),
+      selection: selected?.name === name ? selected.selection : undefined,
+      onPressIn: () => setSelected(null),
+      onChangeText(text) {
+        setSelected(null);
+        set({ [name]: text } as Partial<Input>);
+      },
       ref: (input) => void inputs.set(name, input),
     }),
     dayField: (name) => ({

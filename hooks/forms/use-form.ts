@@ -23,6 +23,8 @@ export type Form<Input, Fields> = FormFields<Input> &
     cancel(): void;
     /** Calls `save` if the input is valid and has changed, and then leaves. */
     submitAndLeave(save: Save<Fields>): void;
+    /** Calls `save` if the input is valid, changed or not, and then leaves. */
+    submitAnyway(save: Save<Fields>, navigate?: () => void): void;
     /** Empties the form at once and saves meanwhile, so that typing can go on. */
     submitAndContinue(save: Save<Fields>): void;
     /** For a write that does not use the input, such as a delete. */
@@ -32,8 +34,8 @@ export type Form<Input, Fields> = FormFields<Input> &
 type Options<Input, Fields> = FieldOptions<Input, Fields> &
   Pick<Draft, "title" | "href" | "needs"> & {
     subject(values: Input): Draft["subject"];
-    /** For a form whose initial input is a proposal, and not what is stored already. */
-    savesUntouched?: boolean;
+    /** The part of `initial` that a new form would lack, and a draft must therefore bring. */
+    inherited?: NoInfer<Partial<Input>> | null;
   };
 
 /** A form's fields, with its ways to save and to leave. Nothing typed is lost on any of them. */
@@ -42,7 +44,7 @@ export function useForm<Input extends object, Fields extends object>({
   href,
   needs,
   subject,
-  savesUntouched,
+  inherited,
   ...options
 }: Options<Input, Fields>): Form<Input, Fields> {
   const { haptics, newId } = useServices();
@@ -52,20 +54,22 @@ export function useForm<Input extends object, Fields extends object>({
   const { dirty, edits } = fields;
   const { leave, interrupted } = useLeaveForm({ dirty, busy: task.busy });
 
-  const latest = useRef(fields);
+  const unsaved = { ...inherited, ...edits };
+  const draft = dirty
+    ? { title, href, needs, subject: subject(fields.values), edits: unsaved }
+    : null;
+  const latestDraft = useRef(draft);
   useLayoutEffect(() => {
-    latest.current = fields;
+    latestDraft.current = draft;
   });
   // Each resolves to whether its write succeeded.
   const savingInput = useRef<Promise<boolean>>(null);
   const savingEarlier = useRef<Promise<boolean>>(null);
 
-  function setAside(input: FormFields<Input>): void {
-    if (!input.dirty) return;
-    const about = { title, href, needs, subject: subject(input.values) };
-    keepDraft(store, { id: newId(), ...about, edits: input.edits });
+  function setAside(input: typeof draft): void {
+    if (input) keepDraft(store, { id: newId(), ...input });
   }
-  useOnLock(async () => (await savingInput.current) || setAside(fields));
+  useOnLock(async () => (await savingInput.current) || setAside(draft));
 
   function run(job: () => Promise<void> | void): void {
     task.run(async () => {
@@ -94,11 +98,18 @@ export function useForm<Input extends object, Fields extends object>({
     }
   }
 
+  function submitAnyway(save: Save<Fields>, navigate?: () => void): void {
+    submit(async (valid) => {
+      savingInput.current = trySave(save, valid);
+      if (await savingInput.current) leave(navigate);
+    });
+  }
+
   /** Puts back the input that could not be saved. What was typed since becomes a draft. */
   function restore(): void {
-    if (store.get(lockedAtom)) return setAside(fields);
-    setAside(latest.current);
-    latest.current.reset(edits);
+    if (store.get(lockedAtom)) return setAside(draft);
+    setAside(latestDraft.current);
+    fields.reset(unsaved);
   }
 
   return {
@@ -110,13 +121,8 @@ export function useForm<Input extends object, Fields extends object>({
     cancel: () => run(() => leave()),
     leaveAfter: (job, navigate) => run(() => job().then(() => leave(navigate))),
 
-    submitAndLeave: (save) =>
-      submit(async (valid) => {
-        // An untouched record is not stamped, or it would beat a co-organiser's real edit.
-        if (!dirty && !savesUntouched) return leave();
-        savingInput.current = trySave(save, valid);
-        if (await savingInput.current) leave();
-      }),
+    submitAnyway,
+    submitAndLeave: (save) => submitAnyway(dirty ? save : () => {}),
 
     submitAndContinue: (save) =>
       submit((valid) => {

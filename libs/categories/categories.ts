@@ -1,6 +1,7 @@
 import { byId } from "../collections";
 import { UNCATEGORISED, type Category } from "../records";
 import { foldCase, foldName } from "../text/fold";
+import { likelyIcon } from "./icons";
 
 export const SWATCHES = {
   Indigo: "#5B5BD6",
@@ -28,7 +29,9 @@ export const STARTER_CATEGORIES: Pick<Category, "name" | "colour" | "icon">[] =
   ];
 
 /** A category, or the lack of one, as a screen shows it. */
-export type CategoryLabel = { id: string | null; name: string; colour: string };
+export type CategoryLabel = Pick<Category, "name" | "colour" | "icon"> & {
+  id: string | null;
+};
 export type LabelOf = (categoryId: string | null) => CategoryLabel;
 
 export function labelsFrom(categories: readonly Category[]): LabelOf {
@@ -67,7 +70,7 @@ export function categoryNamed(
       id: newId(),
       name,
       colour: leastUsedColour(categories),
-      icon: null,
+      icon: likelyIcon(name),
       createdAt: now.toISOString(),
     }
   );

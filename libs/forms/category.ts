@@ -9,7 +9,7 @@ import {
 import { foldName } from "../text/fold";
 import { typedName } from "./typed";
 
-export type CategoryFields = Pick<Category, "name" | "colour">;
+export type CategoryFields = Pick<Category, "name" | "colour" | "icon">;
 
 export const categoryNameSchema = typedName(categorySchema.shape.name).refine(
   (name) => foldName(name) !== foldName(UNCATEGORISED.name),
@@ -29,5 +29,6 @@ export function categoryFormSchema(
       "A category with this name already exists",
     ),
     colour: categorySchema.shape.colour,
+    icon: categorySchema.shape.icon.unwrap(),
   });
 }

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { BLANK_EXPENSE } from "../changes/expenses";
 import type { Money } from "../money/money";
 import { owedOn, type Charge } from "../money/totals";
 import type { Expense, ExpenseFields } from "../records";
@@ -22,6 +23,7 @@ export type Payment = keyof typeof PAYMENT_NAMES;
 export const PAYMENTS = Object.keys(PAYMENT_NAMES) as Payment[];
 
 export type ExpenseFormFields = ExpenseFields & {
+  eventId: string;
   /** The name under "New category". Null while that field is closed. */
   newCategory: string | null;
 };
@@ -53,6 +55,7 @@ export function expenseFormSchema(
   stored?: Expense,
 ): z.ZodType<ExpenseFormFields, ExpenseInput> {
   const fields = z.object({
+    eventId: idSchema,
     name: typedName(nameSchema),
     amountMinor: requiredAmount(money),
     categoryId: idSchema.nullable(),
@@ -84,19 +87,8 @@ export function expenseFormSchema(
     }));
 }
 
-/** What a new expense starts from, short of its date. */
-export const BLANK_EXPENSE: Omit<ExpenseFields, "date"> = {
-  name: "",
-  amountMinor: 0,
-  kind: "expense",
-  paidMinor: null,
-  dueDate: null,
-  categoryId: null,
-  note: null,
-};
-
 export function expenseInput(
-  expense: ExpenseFields,
+  expense: ExpenseFields & { eventId: string },
   money: Money,
 ): ExpenseInput {
   const {
@@ -111,6 +103,7 @@ export function expenseInput(
   } = expense;
   const unpaid = owedOn(expense) > 0;
   return {
+    eventId: expense.eventId,
     name,
     amountMinor: asTyped(amountMinor || null, money),
     categoryId,

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { MAX_AMOUNT_MINOR } from "../limits";
+import { calculate, type SumFault } from "../money/calculate";
 import type { Money } from "../money/money";
-import type { AmountFault } from "../money/parse-amount";
 import { visibleText } from "../text/characters";
 
 // A form's schema turns what is typed (its Input) into what is stored (its Fields).
@@ -23,15 +23,16 @@ export function typedAmount(
 ): z.ZodType<number | null, string> {
   const messagesFor = (
     typed: string,
-  ): Record<Exclude<AmountFault, "missing">, string> => ({
+  ): Record<Exclude<SumFault, "missing">, string> => ({
     negative,
     "not-an-amount": `That is not an amount. Type it like ${money.formatBare(1250_50)}`,
     "too-precise": "Use no more than 2 decimals",
     "thousands-or-decimals": `For thousands, type ${typed.replace(/\P{Nd}/gu, "")}. Use no more than 2 decimals`,
+    "division-by-zero": "You cannot divide by zero",
     "too-large": `The maximum is ${money.formatBare(MAX_AMOUNT_MINOR)}`,
   });
   return z.string().transform((typed, context) => {
-    const amount = money.parse(typed);
+    const amount = calculate(typed, money);
     if ("minor" in amount) return amount.minor;
     if (amount.fault !== "missing") {
       context.addIssue(messagesFor(typed)[amount.fault]);
@@ -58,6 +59,6 @@ export function asTyped(
 
 /** For a figure that follows the typing: the amount so far, or 0 if it cannot be read. */
 export function minorIn(typed: string, money: Money): number {
-  const amount = money.parse(typed);
+  const amount = calculate(typed, money);
   return "minor" in amount ? amount.minor : 0;
 }

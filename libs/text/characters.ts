@@ -29,3 +29,11 @@ export function shortened(text: string, max: number): string {
     .join("")
     .trimEnd()}…`;
 }
+
+// A flag is two code points, and other emoji are joined from several. Hermes has no `Intl.Segmenter`.
+const FIRST_CHARACTER =
+  /^(?:[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\u200d.)*)/u;
+
+export function initialOf(text: string): string {
+  return (FIRST_CHARACTER.exec(text)?.[0] ?? "").toUpperCase();
+}

@@ -25,12 +25,27 @@ const PLAIN: Record<string, string> = {
   "“": '"',
   "”": '"',
 };
-const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join("")}]`, "g");
 
-/** Like `foldCase`, and blind to accents too. */
+/** A letter outside ASCII, with any voicing mark of kana or further parts of a Hangul syllable. */
+const FOREIGN_LETTER = /[^\0-\x7f][\u3099\u309a\uff9e\uff9f\u1160-\u11ff]*/g;
+
+// Each letter is worked out once, since on Android every `normalize` crosses to Java.
+const letters = new Map<string, string>();
+
+function foldLetter(letter: string): string {
+  let folded = letters.get(letter);
+  if (folded === undefined) {
+    const bare = foldCase(letter.normalize("NFKD").replace(ACCENTS, ""));
+    folded = PLAIN[bare] ?? bare;
+    letters.set(letter, folded);
+  }
+  return folded;
+}
+
+/**
+ * Blind to accents and to the width of letters. ASCII is left as it is, which costs
+ * nothing, so match the result without regard to case.
+ */
 export function foldForSearch(text: string): string {
-  return foldCase(text.normalize("NFD").replace(ACCENTS, "")).replace(
-    NOT_PLAIN,
-    (character) => PLAIN[character] ?? character,
-  );
+  return text.replace(FOREIGN_LETTER, foldLetter);
 }

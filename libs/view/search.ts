@@ -1,62 +1,43 @@
-import { ascending } from "../collections";
 import type { Expense } from "../records";
 import { foldForSearch } from "../text/fold";
 
-type Folded = { name: string; note: string };
+/** A hit further into a note than this would be past the end of its row. */
+const NOTE_IN_VIEW = 16;
 
-// Folding is the slow part of a search, and an expense object never changes.
-const folded = new WeakMap<Expense, Folded>();
-
-function foldedTextOf(expense: Expense): Folded {
-  let text = folded.get(expense);
-  if (!text) {
-    text = {
-      name: foldForSearch(expense.name),
-      note: foldForSearch(expense.note ?? ""),
-    };
-    folded.set(expense, text);
-  }
-  return text;
+function patternsFor(typed: string): RegExp[] {
+  return (foldForSearch(typed).match(/\S+/g) ?? []).map(
+    (word) => new RegExp(word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i"),
+  );
 }
 
-/** A test for expenses whose name or note holds the text. */
-export function containing(typed: string): (expense: Expense) => boolean {
-  const needle = foldForSearch(typed.trim());
-  if (needle === "") return () => true;
+/** A test for expenses that have each typed word somewhere in their name or note. */
+export function containing(
+  typed: string,
+): (expense: Pick<Expense, "name" | "note">) => boolean {
+  const patterns = patternsFor(typed);
+  if (patterns.length === 0) return () => true;
   return (expense) => {
-    const { name, note } = foldedTextOf(expense);
-    return name.includes(needle) || note.includes(needle);
+    const name = foldForSearch(expense.name);
+    const note = expense.note === null ? "" : foldForSearch(expense.note);
+    return patterns.every((word) => word.test(name) || word.test(note));
   };
 }
 
-/**
- * The latest expense for each past name that has a word starting with the text.
- * The name itself comes first, then names that start with it, each by recency.
- */
-export function suggestionsFor(
+/** The note, from just before the first word that only the note has. */
+export function noteExcerpt(
+  { name, note }: Expense,
   typed: string,
-  past: readonly Expense[],
-  limit: number,
-): Expense[] {
-  const needle = foldForSearch(typed.trim());
-  if (needle === "") return [];
+): string | null {
+  if (note === null) return null;
+  const word = patternsFor(typed).find(
+    (pattern) => !pattern.test(foldForSearch(name)),
+  );
+  const hit = word ? foldForSearch(note).search(word) : -1;
+  if (hit <= NOTE_IN_VIEW) return note;
 
-  const latest = new Map<string, Expense>();
-  for (const expense of past) {
-    const { name } = foldedTextOf(expense);
-    const matches = name.startsWith(needle) || name.includes(` ${needle}`);
-    if (matches && expense.updatedAt >= (latest.get(name)?.updatedAt ?? "")) {
-      latest.set(name, expense);
-    }
-  }
-
-  const rank = (name: string): number =>
-    Number(name === needle) + Number(name.startsWith(needle));
-  return [...latest]
-    .sort(
-      ([aName, a], [bName, b]) =>
-        rank(bName) - rank(aName) || ascending(b.updatedAt, a.updatedAt),
-    )
-    .slice(0, limit)
-    .map(([, expense]) => expense);
+  // Folding can lengthen a letter, so the hit may lie earlier in the note itself.
+  let start = hit;
+  while (foldForSearch(note.slice(0, start)).length > hit) start -= 1;
+  const lead = /\S{0,10}\s?\S{0,4}$/u.exec(note.slice(0, start))?.[0] ?? "";
+  return `…${lead}${note.slice(start)}`;
 }

@@ -44,7 +44,12 @@ export const moveAppTo = (state) =>
   );
 
 export async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
+  // The library also matches the text inside a control that has another name, as "Save expense" has.
+  const found = await screen.findAllByRole(role, { name });
+  const [control, ...others] = found.filter(
+    ({ props }) => found.length === 1 || !props.accessibilityLabel,
+  );
+  expect(others).toEqual([]);
   await act(async () => fireEvent.press(control));
 }
 

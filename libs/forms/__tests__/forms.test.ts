@@ -1,4 +1,4 @@
-import { aCategory, anEvent, anExpense, uuid } from "@/test/builders";
+import { aCategory, anEvent, anExpense, EVENT_ID, uuid } from "@/test/builders";
 import { changedFields } from "../../changes/stamps";
 import { createMoney } from "../../money/money";
 import { owedOn } from "../../money/totals";
@@ -20,6 +20,7 @@ const FORMS = {
       categoryId: null,
       newCategory: null,
       date: "2027-01-08",
+      eventId: EVENT_ID,
       payment: "paid",
       paidMinor: "",
       dueDate: null,
@@ -33,7 +34,7 @@ const FORMS = {
       aCategory({ name: "Décor" }),
       aCategory({ name: "Straße" }),
     ]),
-    { name: "Music", colour: "#12A594" },
+    { name: "Music", colour: "#12A594", icon: null },
   ],
   currency: [currencyFormSchema, { changesEvents: true }],
   filter: [
