@@ -3,7 +3,14 @@ import type { Settings } from "@/libs/records";
 import { byLastUse, type EventSummary, type Overview } from "@/libs/repository";
 import { selectRows } from "./bulk";
 import type { Orm } from "./connection";
-import { categories, deletions, events, expenses, settings } from "./tables";
+import {
+  categories,
+  categoryBudgets,
+  deletions,
+  events,
+  expenses,
+  settings,
+} from "./tables";
 
 async function selectSettings(orm: Orm): Promise<Settings> {
   const { id, ...columns } = getTableColumns(settings);
@@ -62,16 +69,19 @@ async function selectCategoryUse(orm: Orm): Promise<Record<string, number>> {
 }
 
 export async function selectOverview(orm: Orm): Promise<Overview> {
-  const [stored, summaries, allCategories, categoryUse] = await Promise.all([
-    selectSettings(orm),
-    selectEventSummaries(orm),
-    selectRows(orm, categories),
-    selectCategoryUse(orm),
-  ]);
+  const [stored, summaries, allCategories, budgets, categoryUse] =
+    await Promise.all([
+      selectSettings(orm),
+      selectEventSummaries(orm),
+      selectRows(orm, categories),
+      selectRows(orm, categoryBudgets),
+      selectCategoryUse(orm),
+    ]);
   return {
     settings: stored,
     events: summaries,
     categories: allCategories,
+    categoryBudgets: budgets,
     categoryUse,
   };
 }

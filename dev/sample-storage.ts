@@ -1,6 +1,6 @@
 import { clock, newId, preferences } from "@/device/basics";
 import { storageIn } from "@/device/database";
-import { categoryNamed } from "@/libs/categories/categories";
+import { categoryFinder, newCategory } from "@/libs/categories/categories";
 import { newHistory } from "@/libs/changes/stamps";
 import { dayOf, shiftDay, type Day } from "@/libs/days";
 import { hashPin } from "@/libs/lock/pin-hash";
@@ -26,7 +26,9 @@ function sampleRecords(categories: Category[], now: Date): Records {
     days === undefined ? null : shiftDay(dayOf(now), days);
 
   function categoryId(name: string): string {
-    const category = categoryNamed(name, categories, newId, now);
+    const category =
+      categoryFinder(categories)(name) ??
+      newCategory({ id: newId(), name }, categories, new Set(), now);
     if (!categories.includes(category)) categories.push(category);
     return category.id;
   }

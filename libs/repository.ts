@@ -41,6 +41,7 @@ export type Overview = {
   events: EventSummary[];
   /** In the order that they were added. */
   categories: Category[];
+  categoryBudgets: CategoryBudget[];
   /** The number of expenses, by category id. Unused categories are absent. */
   categoryUse: Record<string, number>;
 };

@@ -9,6 +9,8 @@ export const routes = {
   toPay: (eventId: string): string => `/to-pay?eventId=${eventId}`,
   payment: (eventId: string, id: string): string =>
     `/payment?eventId=${eventId}&id=${id}`,
+  categoryBudgets: (eventId: string): string =>
+    `/category-budgets?eventId=${eventId}`,
   filter: (eventId: string): string => `/filter?eventId=${eventId}`,
   settings: "/settings",
   categories: "/categories",

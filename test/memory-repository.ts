@@ -68,7 +68,8 @@ export function createMemoryRepository(): Repository {
         }
       }
       const events = records.events.map(summarise).sort(byLastUse);
-      return { settings, events, categories: records.categories, categoryUse };
+      const { categories, categoryBudgets } = records;
+      return { settings, events, categories, categoryBudgets, categoryUse };
     },
     async records(eventId) {
       const others = records.events.filter(

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from "react";
 import { Chip } from "@/components/ui/chip";
 import { Swatch } from "@/components/ui/icon";
 import { HStack } from "@/components/ui/layout";
-import { useCategories } from "@/hooks/data/use-overview";
+import { useCategories, useCategoryBudgets } from "@/hooks/data/use-overview";
 import { useSpending } from "@/hooks/data/use-spending";
+import { budgetsIn } from "@/libs/categories/budgets";
 import {
   favouriteCategories,
   shortlist,
@@ -42,7 +43,13 @@ export function CategoryChips({
   // Worked out once, so that no chip moves between two expenses of a run.
   const [favourites, setFavourites] = useState<string[]>();
   if (expenses && !favourites) setFavourites(favouriteCategories(expenses));
-  const shown = shortlist(categories, favourites ?? [], chosen, length);
+  const budgeted = budgetsIn(eventId, useCategoryBudgets());
+  const shown = shortlist(
+    categories,
+    [...(favourites ?? []), ...budgeted.keys()],
+    chosen,
+    length,
+  );
 
   return (
     <HStack wrap role="group" aria-label={label}>

@@ -3,22 +3,47 @@ import { DeleteRow } from "@/components/fields/delete-row";
 import { TextField } from "@/components/fields/field";
 import { FormScreen } from "@/components/screen/form-screen";
 import { useServices } from "@/hooks/app/use-services";
-import { useCategoryNamed } from "@/hooks/data/use-category-named";
-import { useCategories, useCategoryUse } from "@/hooks/data/use-overview";
+import {
+  useCategories,
+  useCategoryBudgets,
+  useCategoryUse,
+} from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
+import { newCategory } from "@/libs/categories/categories";
 import { likelyIcon, type CategoryIcon } from "@/libs/categories/icons";
 import { categoryFormSchema, type CategoryFields } from "@/libs/forms/category";
 import type { Category } from "@/libs/records";
 import { routes } from "@/libs/routes";
-import { counted } from "@/libs/text/words";
+import { counted, nounFor } from "@/libs/text/words";
 import { ColourField } from "./colour-field";
 import { IconField } from "./icon-field";
 
+function consequenceOf(uses: number, budgets: number): string {
+  const forExpenses =
+    uses > 0
+      ? `${counted(uses, "expense")} will become uncategorised.`
+      : "No expenses use it.";
+  return budgets > 0
+    ? `${forExpenses} Its ${nounFor(budgets, "budget")} in ${counted(budgets, "event")} will be removed too.`
+    : forExpenses;
+}
+
 export function CategoryForm({ category }: { category?: Category }): ReactNode {
-  const { commit } = useServices();
-  const named = useCategoryNamed();
+  const { commit, newId, clock } = useServices();
   const categories = useCategories();
-  const [start] = useState(() => category ?? named(""));
+  const [start] = useState(
+    () =>
+      category ??
+      newCategory(
+        { id: newId(), name: "" },
+        categories,
+        new Set(),
+        clock.now(),
+      ),
+  );
+  const budgets = useCategoryBudgets().filter(
+    ({ categoryId, amountMinor }) => categoryId === start.id && amountMinor > 0,
+  ).length;
   const uses = useCategoryUse()[start.id] ?? 0;
   const form = useForm({
     title: category ? "Edit category" : "New category",
@@ -63,11 +88,7 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
         <DeleteRow
           label="Delete category"
           name={category.name}
-          consequence={
-            uses > 0
-              ? `${counted(uses, "expense")} will become uncategorised.`
-              : "No expenses use it."
-          }
+          consequence={consequenceOf(uses, budgets)}
           onDelete={remove}
         />
       )}

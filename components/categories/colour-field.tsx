@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { HStack, layout, VStack } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
 import { RADIUS, SIZE } from "@/components/ui/tokens";
-import { SWATCHES } from "@/libs/categories/categories";
+import { SWATCHES } from "@/libs/categories/colours";
 import { chunks } from "@/libs/collections";
 
 const ROWS = chunks(Object.entries(SWATCHES), 6);

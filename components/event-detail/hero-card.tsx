@@ -14,7 +14,7 @@ import { useRising } from "./use-collapse";
 
 /**
  * The event's summary. It slides up inside a frame of its own shape, which keeps its
- * top corners round. Once `compact`, one line takes the place of the rest.
+ * top corners round, while its figures stay put. Once `compact`, one line takes the place of the rest.
  */
 export function HeroCard({ compact }: { compact: boolean }): ReactNode {
   const { event, collapse } = useOpenEvent();
@@ -22,6 +22,10 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
     HERO_LOOKS[balanceOf(event).standing === "over" ? "over" : "usual"];
   const backgroundColor = usePalette()[look.ground];
   const rising = useRising(collapse);
+  const { shrunk } = collapse;
+  const staying = useAnimatedStyle(() => ({
+    transform: [{ translateY: shrunk.get() }],
+  }));
   const fading = useAnimatedStyle(
     () => ({ opacity: withTiming(compact ? 0 : 1, { duration: 120 }) }),
     [compact],
@@ -39,9 +43,11 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
       />
       <Animated.View
         aria-hidden={compact}
-        style={[styles.untouchable, rising, fading]}
+        style={[styles.untouchable, styles.window, rising, fading]}
       >
-        <HeroFigures event={event} look={look} />
+        <Animated.View style={staying}>
+          <HeroFigures event={event} look={look} />
+        </Animated.View>
       </Animated.View>
       <Animated.View
         aria-hidden={compact}
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.hero,
     overflow: "hidden",
   },
+  window: { overflow: "hidden" },
   untouchable: { pointerEvents: "none" },
 });

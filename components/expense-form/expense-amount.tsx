@@ -1,9 +1,16 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { AmountField, AmountNote } from "@/components/fields/amount-field";
+import { leftoverWords } from "@/components/ui/leftover-words";
 import { Strong } from "@/components/ui/text";
 import { useServices } from "@/hooks/app/use-services";
-import { useMoney } from "@/hooks/data/use-overview";
+import {
+  useCategoryBudgets,
+  useLabelOf,
+  useMoney,
+} from "@/hooks/data/use-overview";
+import { useSpending } from "@/hooks/data/use-spending";
 import type { Form } from "@/hooks/forms/use-form";
+import { budgetsIn, leftOfBudget } from "@/libs/categories/budgets";
 import type { Day } from "@/libs/days";
 import {
   PAYMENT_NAMES,
@@ -11,11 +18,13 @@ import {
   type ExpenseFormFields,
   type ExpenseInput,
 } from "@/libs/forms/expense";
-import { balanceOf } from "@/libs/money/balance";
+import { balanceOf, type Leftover } from "@/libs/money/balance";
 import { withCharges } from "@/libs/money/event-totals";
 import { leftToday } from "@/libs/money/left-today";
+import { netOf, sumOf, type Charge } from "@/libs/money/totals";
 import type { Expense } from "@/libs/records";
 import type { EventSummary } from "@/libs/repository";
+import { isolated } from "@/libs/text/characters";
 import { dotted } from "@/libs/text/words";
 
 const OUTCOMES = {
@@ -32,6 +41,32 @@ type Props = {
   today: Day;
 };
 
+/** What an expense leaves of its category's budget, if that has one. */
+function useCategoryLeftover(
+  { event, stored }: Pick<Props, "event" | "stored">,
+  categoryId: string | null,
+  charge: Charge,
+): Leftover | null {
+  const money = useMoney(event.currencySymbol);
+  const { name } = useLabelOf()(categoryId);
+  const budgetMinor = budgetsIn(event.id, useCategoryBudgets()).get(categoryId);
+  const expenses = useSpending(event.id).spending?.expenses;
+  const othersMinor = useMemo(
+    () =>
+      sumOf(
+        expenses?.filter(
+          (other) => other.categoryId === categoryId && other.id !== stored?.id,
+        ) ?? [],
+      ),
+    [expenses, categoryId, stored],
+  );
+  if (!budgetMinor || !expenses) return null;
+  return {
+    ...leftOfBudget(budgetMinor, othersMinor + netOf(charge), money),
+    rest: ` for ${isolated(name)}`,
+  };
+}
+
 /** The amount, with what the event would be left with. It repeats the unusual choices, whose chips may be under the keyboard. */
 export function ExpenseAmount({
   form,
@@ -41,11 +76,13 @@ export function ExpenseAmount({
 }: Props): ReactNode {
   const { dayNames } = useServices();
   const money = useMoney(event.currencySymbol);
-  const { date, payment } = form.values;
+  const { date, payment, categoryId } = form.values;
+  const charge = typedCharge(form.values, money);
+  const inCategory = useCategoryLeftover({ event, stored }, categoryId, charge);
 
   const after = withCharges(event, {
     removed: stored?.eventId === event.id ? [stored] : [],
-    added: [typedCharge(form.values, money)],
+    added: [charge],
   });
   const { standing, remainingMinor } = balanceOf(after);
   const left = money.format(
@@ -68,12 +105,8 @@ export function ExpenseAmount({
         </>
       }
     >
-      {daily && (
-        <AmountNote>
-          <Strong tone={daily.over ? "danger" : "text"}>{daily.lead}</Strong>
-          {daily.rest}
-        </AmountNote>
-      )}
+      {daily && <AmountNote>{leftoverWords(daily)}</AmountNote>}
+      {inCategory && <AmountNote>{leftoverWords(inCategory)}</AmountNote>}
     </AmountField>
   );
 }

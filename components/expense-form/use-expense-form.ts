@@ -77,7 +77,7 @@ export function useExpenseForm(
     eventId,
     ...fields
   }: ExpenseFormFields): [ExpenseFields, Category[]] {
-    const category = newCategory === null ? null : named(newCategory);
+    const category = newCategory === null ? null : named(newCategory, eventId);
     const categoryId = (category ?? labelOf(fields.categoryId)).id;
     return [{ ...fields, categoryId }, category ? [category] : []];
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Figure } from "@/components/ui/figure";
-import { useFit } from "@/components/ui/fitted-text";
+import { LEAST_TEXT_SIZE } from "@/components/ui/fitted-text";
 import { Text } from "@/components/ui/text";
 import { widthInEms } from "@/components/ui/text-width";
 import { SIZE, SPACE, TYPE } from "@/components/ui/tokens";
@@ -13,27 +14,48 @@ import { inFieldRow } from "./field-row";
 /** A box's padding and border, and the gap after its symbol. */
 const BOX_EDGES = (SPACE.md + SIZE.border) * 2 + SPACE.sm;
 
-/** A labelled amount for a `FieldRow`. Its box widens, and then its digits shrink, so that every one shows. */
-export function AmountInput({
-  money,
-  ...props
-}: InputProps & { money: Money; value: string }): ReactNode {
+type Props = InputProps & {
+  money: Money;
+  value: string;
+  /** For the end of a list row, whose name is label enough. Otherwise it goes in a `FieldRow`. */
+  inListRow?: boolean;
+};
+
+/** A small amount field. Its box widens, and then its digits shrink, so that every one shows. */
+export function AmountInput({ money, inListRow, ...props }: Props): ReactNode {
   const { symbol } = money;
-  const sum = resultOfSum(props.value, money);
   const { width, fontScale } = useViewport();
-  const ems = widthInEms(symbol + props.value);
-  const fit = useFit(ems, "body", width - SPACE.gutter * 2 - BOX_EDGES);
-  const needed = ems * TYPE.body.fontSize * fontScale + BOX_EDGES;
+  const sum = resultOfSum(props.value, money);
+  const ems = widthInEms(symbol + (props.value || props.placeholder));
+  const room =
+    width -
+    SPACE.gutter * 2 -
+    BOX_EDGES -
+    (inListRow ? SIZE.tile + SPACE.md : 0);
+  // Its own size, since the width of the box is worked out from it.
+  const fontSize = Math.min(
+    TYPE.body.fontSize * fontScale,
+    Math.max(room / ems, LEAST_TEXT_SIZE),
+  );
+  const sized = { allowFontScaling: false, style: { fontSize } };
+  const needed = ems * fontSize + BOX_EDGES;
 
   return (
-    <Field label={props.label} error={props.error} style={inFieldRow(needed)}>
+    <Field
+      label={inListRow ? undefined : props.label}
+      error={props.error}
+      style={
+        inListRow ? [styles.inListRow, { width: needed }] : inFieldRow(needed)
+      }
+    >
       <Input
         {...props}
-        {...fit}
+        {...sized}
         inputMode="decimal"
         before={
-          symbol !== "" && (
-            <Text tone="muted" {...fit}>
+          symbol !== "" &&
+          !(inListRow && props.value === "") && (
+            <Text tone="muted" {...sized}>
               {symbol}
             </Text>
           )
@@ -47,3 +69,7 @@ export function AmountInput({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  inListRow: { minWidth: 116, maxWidth: "100%" },
+});

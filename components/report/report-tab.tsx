@@ -1,22 +1,31 @@
+import { router } from "expo-router";
 import { useTabTrigger } from "expo-router/ui";
 import { useStore } from "jotai";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { useCollapseOnScroll } from "@/components/event-detail/use-collapse";
 import { useListPadding } from "@/components/screen/screen";
-import { Group } from "@/components/ui/list";
+import { Card } from "@/components/ui/card";
+import { Group, ListRow } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { SPACE } from "@/components/ui/tokens";
-import { useLabelOf, useMoney } from "@/hooks/data/use-overview";
+import {
+  useCategoryBudgets,
+  useLabelOf,
+  useMoney,
+} from "@/hooks/data/use-overview";
 import type { Spending } from "@/hooks/data/use-spending";
+import { budgetsIn } from "@/libs/categories/budgets";
 import { differs } from "@/libs/forms/edits";
 import { slicesOf } from "@/libs/report/breakdown";
+import { routes } from "@/libs/routes";
 import { choiceOf, countFilters, NO_FILTER } from "@/libs/view/filter";
 import { offerUndo } from "@/state/undo";
 import { Donut } from "./donut";
 import { LegendRow } from "./legend-row";
+import { TrendCard } from "./trend-card";
 
 /** Always covers the whole event, whatever the filter. */
 export function ReportTab({ expenses, view, changeView }: Spending): ReactNode {
@@ -25,9 +34,10 @@ export function ReportTab({ expenses, view, changeView }: Spending): ReactNode {
   const money = useMoney(event.currencySymbol);
   const store = useStore();
   const labelOf = useLabelOf();
-  const slices = useMemo(
-    () => slicesOf(expenses, labelOf),
-    [expenses, labelOf],
+  const slices = slicesOf(
+    expenses,
+    labelOf,
+    budgetsIn(event.id, useCategoryBudgets()),
   );
 
   function showExpenses(categoryId: string | null): void {
@@ -48,7 +58,7 @@ export function ReportTab({ expenses, view, changeView }: Spending): ReactNode {
       onScroll={useCollapseOnScroll(collapse)}
       contentContainerStyle={[
         useListPadding(),
-        { paddingTop: collapse.inset + SPACE.xs },
+        { gap: SPACE.md, paddingTop: collapse.inset + SPACE.xs },
       ]}
     >
       <Group>
@@ -66,7 +76,25 @@ export function ReportTab({ expenses, view, changeView }: Spending): ReactNode {
             Add an expense to fill the chart.
           </Text>
         )}
+        <ListRow
+          icon="target"
+          label="Category budgets"
+          onPress={() => router.navigate(routes.categoryBudgets(event.id))}
+        />
       </Group>
+      <TrendCard
+        expenses={expenses}
+        budgetMinor={event.budgetMinor}
+        money={money}
+      />
+      {event.note && (
+        <Card>
+          <Text role="heading" type="label" tone="muted">
+            Note
+          </Text>
+          <Text selectable>{event.note}</Text>
+        </Card>
+      )}
     </Animated.ScrollView>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Confirmation } from "@/components/overlays/confirmation";
 import { TextButton } from "@/components/ui/button";
+import { layout } from "@/components/ui/layout";
 import type { Form } from "@/hooks/forms/use-form";
 import { ModalBody } from "./modal-body";
 import { ModalScreen } from "./modal-screen";
@@ -12,6 +14,8 @@ type Props<Input, Fields> = {
   subtitle?: ReactNode;
   /** Takes the place of Cancel. */
   left?: ReactNode;
+  /** Stays in view above the fields. */
+  pinned?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -23,6 +27,7 @@ export function FormScreen<Input, Fields>({
   saveLabel = "Save",
   subtitle,
   left,
+  pinned,
   footer,
   children,
 }: Props<Input, Fields>): ReactNode {
@@ -36,6 +41,7 @@ export function FormScreen<Input, Fields>({
       subtitle={subtitle}
       footer={footer}
     >
+      {pinned && <View style={layout.gutters}>{pinned}</View>}
       <ModalBody>{children}</ModalBody>
       {form.interrupted && (
         <Confirmation

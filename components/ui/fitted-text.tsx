@@ -10,7 +10,7 @@ import { widthInEms } from "./text-width";
 import { SIZE, SPACE, TYPE, type TypeRole } from "./tokens";
 import { useViewport } from "./viewport";
 
-const LEAST_SIZE = 12;
+export const LEAST_TEXT_SIZE = 12;
 /** Text with this much room to grow is left to the system, whose scaling is not linear. */
 const SAFE_MARGIN = 2;
 
@@ -23,7 +23,7 @@ export function useFit(ems: number, type: TypeRole, room: number): Fit {
   if (largest >= wanted * SAFE_MARGIN) return { allowFontScaling: true };
   return {
     allowFontScaling: false,
-    style: { fontSize: Math.min(wanted, Math.max(largest, LEAST_SIZE)) },
+    style: { fontSize: Math.min(wanted, Math.max(largest, LEAST_TEXT_SIZE)) },
   };
 }
 

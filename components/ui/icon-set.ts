@@ -67,6 +67,7 @@ import Star from "lucide-react-native/icons/star";
 import Sun from "lucide-react-native/icons/sun";
 import Table from "lucide-react-native/icons/table";
 import Tag from "lucide-react-native/icons/tag";
+import Target from "lucide-react-native/icons/target";
 import Tent from "lucide-react-native/icons/tent";
 import Ticket from "lucide-react-native/icons/ticket";
 import TrainFront from "lucide-react-native/icons/train-front";
@@ -148,6 +149,7 @@ export const ICONS = {
   sun: Sun,
   table: Table,
   tag: Tag,
+  target: Target,
   tent: Tent,
   ticket: Ticket,
   "train-front": TrainFront,

@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
+import { channelsOf } from "@/libs/categories/colours";
 import { PALETTES, type Palette } from "./tokens";
 
 export type Scheme = keyof typeof PALETTES;
@@ -21,11 +22,6 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return sheetFor(use(SchemeContext));
   };
-}
-
-function channelsOf(hex: string): number[] {
-  const digits = hex.length === 4 ? hex.replace(/\w/g, "$&$&") : hex;
-  return (digits.match(/\w\w/g) ?? []).map((pair) => parseInt(pair, 16));
 }
 
 /** The colour that is `weight` of the way from one hex colour to another. */

@@ -1,6 +1,7 @@
 import { useStore } from "jotai";
 import { assertFileSize, type Backup } from "@/libs/backup/format";
 import { backupToJson, withUsedCategories } from "@/libs/backup/write";
+import { budgetsIn } from "@/libs/categories/budgets";
 import { dayOf } from "@/libs/days";
 import { failAs } from "@/libs/errors";
 import { createMoney } from "@/libs/money/money";
@@ -14,7 +15,11 @@ import { sortExpenses } from "@/libs/view/sort";
 import { lockedAtom } from "@/state/lock";
 import { endUndo } from "@/state/undo";
 import { useServices } from "../app/use-services";
-import { useDefaultSymbol, useLabelOf } from "../data/use-overview";
+import {
+  useCategoryBudgets,
+  useDefaultSymbol,
+  useLabelOf,
+} from "../data/use-overview";
 import { useExportLog } from "./use-export-log";
 
 /** Each makes a file and hands it to the share sheet. */
@@ -40,6 +45,7 @@ export function useExports(): Exports {
   const { repository, databaseFile, files, clock, dayNames, locale } =
     useServices();
   const defaultSymbol = useDefaultSymbol();
+  const budgets = useCategoryBudgets();
   const labelOf = useLabelOf();
   const [, noteInLog] = useExportLog();
   const store = useStore();
@@ -114,6 +120,7 @@ export function useExports(): Exports {
         html: reportToHtml({
           event,
           expenses: await oldestFirst(event),
+          budgets: budgetsIn(event.id, budgets),
           labelOf,
           money: createMoney(locale, event.currencySymbol),
           dayNames,

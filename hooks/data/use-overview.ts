@@ -2,7 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { labelsFrom, type LabelOf } from "@/libs/categories/categories";
 import { createMoney, type Money } from "@/libs/money/money";
-import type { Category } from "@/libs/records";
+import type { Category, CategoryBudget } from "@/libs/records";
 import type { EventSummary, Overview } from "@/libs/repository";
 import { overviewQuery } from "@/state/queries";
 import { useServices } from "../app/use-services";
@@ -50,4 +50,8 @@ export function useMoney(symbol: string): Money {
 
 export function useHasSeveralEvents(): boolean {
   return useOverview(({ events }) => events.length > 1);
+}
+
+export function useCategoryBudgets(): CategoryBudget[] {
+  return useOverview(({ categoryBudgets }) => categoryBudgets);
 }

@@ -1,22 +1,8 @@
 import { byId } from "../collections";
 import { UNCATEGORISED, type Category } from "../records";
 import { foldCase, foldName } from "../text/fold";
+import { distinctColour, SWATCHES } from "./colours";
 import { likelyIcon } from "./icons";
-
-export const SWATCHES = {
-  Indigo: "#5B5BD6",
-  Blue: "#2F7DE1",
-  Cyan: "#0E9AB5",
-  Teal: "#12A594",
-  Green: "#2E9E5B",
-  Olive: "#7C9A1E",
-  Gold: "#B98900",
-  Orange: "#E8710A",
-  Red: "#E5534B",
-  Pink: "#D6409F",
-  Purple: "#9A4FD1",
-  Brown: "#A18072",
-} as const;
 
 export const STARTER_CATEGORIES: Pick<Category, "name" | "colour" | "icon">[] =
   [
@@ -49,29 +35,21 @@ export function categoryFinder(
   return (name) => exact.get(foldCase(name)) ?? loose.get(foldName(name));
 }
 
-export function leastUsedColour(categories: readonly Category[]): string {
-  const uses = (colour: string): number =>
-    categories.filter((category) => category.colour.toUpperCase() === colour)
-      .length;
-  return Object.values(SWATCHES).reduce((least, colour) =>
-    uses(colour) < uses(least) ? colour : least,
-  );
-}
-
-/** The category with this name, or a new one if there is none. */
-export function categoryNamed(
-  name: string,
+/** `neighbourIds` are the categories that it will share an event with. */
+export function newCategory(
+  { id, name }: Pick<Category, "id" | "name">,
   categories: readonly Category[],
-  newId: () => string,
+  neighbourIds: ReadonlySet<string | null>,
   now: Date,
 ): Category {
-  return (
-    categoryFinder(categories)(name) ?? {
-      id: newId(),
-      name,
-      colour: leastUsedColour(categories),
-      icon: likelyIcon(name),
-      createdAt: now.toISOString(),
-    }
-  );
+  const coloursOf = (some: readonly Category[]): string[] =>
+    some.map(({ colour }) => colour);
+  const neighbours = categories.filter((other) => neighbourIds.has(other.id));
+  return {
+    id,
+    name,
+    colour: distinctColour(coloursOf(neighbours), coloursOf(categories)),
+    icon: likelyIcon(name),
+    createdAt: now.toISOString(),
+  };
 }

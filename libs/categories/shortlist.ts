@@ -30,14 +30,14 @@ export function favouriteCategories(expenses: readonly Expense[]): string[] {
 /** The favourites and then the others, up to `length`. The chosen ones are always among them. */
 export function shortlist(
   categories: readonly Category[],
-  favourites: readonly string[],
+  favourites: readonly (string | null)[],
   chosen: readonly (string | null)[],
   length: number,
 ): Category[] {
   const known = byId(categories);
   const ordered = [
     ...new Set([
-      ...favourites.flatMap((id) => known.get(id) ?? []),
+      ...favourites.flatMap((id) => known.get(id ?? "") ?? []),
       ...categories,
     ]),
   ];

@@ -37,7 +37,7 @@ export function describeEvent(
   return {
     type: foldName(type) === foldName(name) ? null : type,
     dates: span
-      ? `${dayNames.short(span.first, span.last)} to ${dayNames.short(span.last, today)}`
+      ? `${dayNames.short(span.first, span.last)} to ${progress ? dayNames.short(span.last, today) : dayNames.plain(span.last)}`
       : date && dayNames.plain(date),
     progress: progress && `Day ${progress.day} of ${progress.days}`,
     distance: progress ? null : nearest && distanceTo(nearest, today),

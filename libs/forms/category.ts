@@ -16,6 +16,13 @@ export const categoryNameSchema = typedName(categorySchema.shape.name).refine(
   RESERVED_NAME,
 );
 
+/** The name under "New category" in another form. Null while that field is closed or empty. */
+export const newCategorySchema = z
+  .string()
+  .nullable()
+  .transform((typed) => typed?.trim() || null)
+  .pipe(categoryNameSchema.nullable());
+
 export function categoryFormSchema(
   category: Category,
   categories: readonly Category[],

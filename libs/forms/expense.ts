@@ -4,7 +4,7 @@ import type { Money } from "../money/money";
 import { owedOn, type Charge } from "../money/totals";
 import type { Expense, ExpenseFields } from "../records";
 import { daySchema, idSchema, nameSchema, noteSchema } from "../values";
-import { categoryNameSchema } from "./category";
+import { newCategorySchema } from "./category";
 import {
   asTyped,
   minorIn,
@@ -59,11 +59,7 @@ export function expenseFormSchema(
     name: typedName(nameSchema),
     amountMinor: requiredAmount(money),
     categoryId: idSchema.nullable(),
-    newCategory: z
-      .string()
-      .nullable()
-      .transform((typed) => typed?.trim() || null)
-      .pipe(categoryNameSchema.nullable()),
+    newCategory: newCategorySchema,
     date: daySchema,
     payment: z.enum(PAYMENTS),
     paidMinor: typedAmount(money).transform((minor) => minor ?? 0),

@@ -72,3 +72,6 @@ export function headlineInFull(balance: Balance, money: Money): string {
 export function usedLabel({ percentUsed }: Balance): string | null {
   return percentUsed === null ? null : `${percentUsed}% used`;
 }
+
+/** What is left of a part of the budget, in words. The lead is the part to stress. */
+export type Leftover = { over: boolean; lead: string; rest: string };

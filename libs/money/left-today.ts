@@ -1,16 +1,13 @@
 import type { Day } from "../days";
 import { progressOf } from "../events/schedule";
 import type { BudgetEvent } from "../records";
-import { balanceOf } from "./balance";
+import { balanceOf, type Leftover } from "./balance";
 import { smallestUnitOf } from "./currencies";
 import type { Totals } from "./event-totals";
 import type { Money } from "./money";
 
-export type LeftToday = {
-  over: boolean;
-  /** "¥11,720 left today" and " of ¥15,000", or "$6.67 over" and " today's $33.33". */
-  lead: string;
-  rest: string;
+/** "¥11,720 left today" and " of ¥15,000", or "$6.67 over" and " today's $33.33". */
+type LeftToday = Leftover & {
   /** The shortest that makes sense alone. */
   brief: string;
 };

@@ -6,7 +6,10 @@ export const DONUT = { size: 200, radius: 87, thickness: 26 } as const;
 
 // Fractions of a full turn.
 const GAP = 0.005;
-const LEAST_SWEEP = 0.011;
+const SLIVER = 0.01;
+
+/** Lighter than the grey of Uncategorised. */
+const SLIVERS_COLOUR = "#C4C4CC";
 
 export type Arc = { key: string; colour: string; path: string };
 
@@ -23,20 +26,30 @@ export function arcPath(from: number, to: number): string {
   return `M${point(from)}${arc} ${point((from + to) / 2)}${arc} ${point(to)}`;
 }
 
-/** A path to stroke for each slice, clockwise from the top. The thinnest is still visible. */
-export function arcsOf(all: readonly Slice[]): Arc[] {
-  const slices = all.filter(({ share }) => share !== null);
-  const total = sumBy(slices, ({ amountMinor }) => amountMinor);
-  const weightOf = (slice: Slice): number =>
-    Math.max(slice.amountMinor / total, LEAST_SWEEP);
-  const totalWeight = slices.reduce((sum, slice) => sum + weightOf(slice), 0);
-  const margin = slices.length > 1 ? GAP / totalWeight / 2 : 0;
+/** A path to stroke for each slice, true to size and clockwise from the top. Slivers share one arc. */
+export function arcsOf(slices: readonly Slice[]): Arc[] {
+  const drawn = slices.filter(({ share }) => share !== null);
+  const total = sumBy(drawn, ({ amountMinor }) => amountMinor);
+  const parts = drawn.map(({ category, amountMinor }) => ({
+    key: String(category.id),
+    colour: category.colour,
+    sweep: amountMinor / total,
+  }));
+  const slivers = parts.filter(({ sweep }) => sweep < SLIVER);
+  if (slivers.length > 1) {
+    const sweep = sumBy(slivers, (sliver) => sliver.sweep);
+    parts.splice(-slivers.length, slivers.length, {
+      key: "slivers",
+      colour: SLIVERS_COLOUR,
+      sweep,
+    });
+  }
 
   let turn = 0;
-  return slices.map((slice) => {
+  return parts.map(({ sweep, ...arc }) => {
+    const margin = parts.length > 1 ? Math.min(GAP / 2, sweep / 4) : 0;
     const from = turn;
-    turn += weightOf(slice) / totalWeight;
-    const { name, colour } = slice.category;
-    return { key: name, colour, path: arcPath(from + margin, turn - margin) };
+    turn += sweep;
+    return { ...arc, path: arcPath(from + margin, turn - margin) };
   });
 }

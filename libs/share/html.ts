@@ -1,5 +1,5 @@
 export type Markup = { markup: string };
-type Content = string | number | Markup | Markup[] | null;
+export type Content = string | number | Markup | Markup[] | null;
 
 function render(content: Content | undefined): string {
   if (content === null || content === undefined) return "";

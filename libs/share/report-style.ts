@@ -75,15 +75,37 @@ export const REPORT_STYLE = html`<style>
     background: #fde9e9;
     color: #c9141f;
   }
+  .more {
+    margin-top: 8pt;
+  }
+  .more dd {
+    font-size: 12pt;
+  }
+  .alarm {
+    color: #c9141f;
+    font-weight: 700;
+  }
+  .refund {
+    color: #137a3c;
+    font-size: 8.5pt;
+    font-weight: 700;
+  }
+  .breakdown > table {
+    flex: 1;
+  }
+  .breakdown td:first-child {
+    min-width: 90pt;
+  }
   .breakdown {
     display: flex;
+    flex-wrap: wrap;
     align-items: flex-start;
     gap: 24pt;
   }
   .breakdown > svg {
     flex: none;
-    width: 130pt;
-    height: 130pt;
+    width: 110pt;
+    height: 110pt;
     margin-top: 6pt;
   }
   table {

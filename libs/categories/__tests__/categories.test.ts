@@ -1,5 +1,17 @@
-import { aCategory, anExpense } from "@/test/builders";
+import {
+  aBudget,
+  aCategory,
+  aFirstLaunch,
+  anExpense,
+  EVENT_ID,
+  nextId,
+  NOW,
+} from "@/test/builders";
+import { keyOf } from "../../repository";
 import { initialOf } from "../../text/characters";
+import { changedBudgets } from "../budgets";
+import { newCategory } from "../categories";
+import { colourDistance } from "../colours";
 import { likelyIcon } from "../icons";
 import { favouriteCategories, shortlist } from "../shortlist";
 
@@ -37,5 +49,32 @@ it("lists an event's categories in the order it first used them, and always the 
   expect([names([null]), names([all[11].id])]).toEqual([
     "KDABCEFG",
     "KDABCEFL",
+  ]);
+});
+
+it("gives each new category a colour unlike the others in its event", () => {
+  const { categories } = aFirstLaunch().put;
+  const inEvent = categories.slice(1, 3);
+  for (const name of ["Hotels", "Tours", "Tickets", "Tips"]) {
+    const added = newCategory(
+      { id: nextId(), name },
+      categories,
+      new Set(inEvent.map(keyOf)),
+      NOW,
+    );
+    for (const { colour } of inEvent)
+      expect(colourDistance(added.colour, colour)).toBeGreaterThan(100);
+    categories.push(added);
+    inEvent.push(added);
+  }
+});
+
+it("stamps only the budgets that change, and keeps a cleared one as 0", () => {
+  const [same, cleared, absent] = [aCategory(), aCategory(), aCategory()];
+  const amounts = { [same.id]: 200_00, [cleared.id]: 0, [absent.id]: 0 };
+  expect(
+    changedBudgets(EVENT_ID, amounts, [aBudget(same), aBudget(cleared)], NOW),
+  ).toEqual([
+    aBudget(cleared, { amountMinor: 0, updatedAt: NOW.toISOString() }),
   ]);
 });
