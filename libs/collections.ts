@@ -92,3 +92,9 @@ export function firstSorted<T>(
   }
   return first;
 }
+
+/** The value that occurs most often, and of several the first. */
+export function commonest<T>(values: readonly T[]): T | undefined {
+  const groups = [...groupBy(values, (value) => value).values()];
+  return firstSorted(groups, 1, (a, b) => b.length - a.length)[0]?.[0];
+}

@@ -1,5 +1,3 @@
-import { MAX_FILE_MEGABYTES } from "./limits";
-
 export type Explanation = { title: string; detail?: string };
 
 const WORDING = {
@@ -27,7 +25,17 @@ const WORDING = {
     detail: "This would go past that limit, so nothing was changed.",
   },
   "file-too-large": {
-    title: `File is larger than the ${MAX_FILE_MEGABYTES} MB limit`,
+    title: "File is too large",
+  },
+  "not-a-spreadsheet": {
+    title: "Bunting cannot read this sheet",
+    detail:
+      "Copy its cells and paste them here, or save it as “CSV UTF-8” and choose that file.",
+  },
+  "no-table": {
+    title: "No table of expenses was found",
+    detail:
+      "Each row needs a name and an amount in cells of their own. Paste the cells from your sheet, or save it as “CSV UTF-8”.",
   },
   "file-unreadable": {
     title: "File could not be read",

@@ -7,8 +7,7 @@ export const MAX_RECORDS = {
   deletions: 500_000,
   categoryBudgets: Infinity,
 };
-export const MAX_FILE_MEGABYTES = 150;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
+export const MAX_MEGABYTES = { backup: 150, spreadsheet: 20 };
 
 /** In characters. */
 export const MAX_LENGTH = {

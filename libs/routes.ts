@@ -11,6 +11,7 @@ export const routes = {
     `/payment?eventId=${eventId}&id=${id}`,
   categoryBudgets: (eventId: string): string =>
     `/category-budgets?eventId=${eventId}`,
+  spreadsheet: (eventId: string): string => `/spreadsheet?eventId=${eventId}`,
   filter: (eventId: string): string => `/filter?eventId=${eventId}`,
   settings: "/settings",
   categories: "/categories",

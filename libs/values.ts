@@ -1,11 +1,9 @@
 import * as z from "zod";
 import { MAX_AMOUNT_MINOR, MAX_LENGTH } from "./limits";
-import { fitsLength } from "./text/characters";
+import { fitsLength, isStorable } from "./text/characters";
 
 // The schemas of single values. Their messages reach people, in forms and in an import's refusal.
 
-// With the u flag, the surrogate range matches only a half that stands alone.
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const CANONICAL_INSTANT = /^\d{4}-.{14}\.\d{3}Z$/;
 
 export function textSchema(max: number): z.ZodString {
@@ -13,10 +11,7 @@ export function textSchema(max: number): z.ZodString {
     .string("Must be text")
     .trim()
     .refine((value) => fitsLength(value, max), `Use ${max} characters or fewer`)
-    .refine(
-      (value) => !UNSTORABLE.test(value),
-      "Remove the character that cannot be saved",
-    );
+    .refine(isStorable, "Remove the character that cannot be saved");
 }
 
 export function minorUnitsSchema(least: 0 | 1): z.ZodInt {

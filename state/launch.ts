@@ -11,6 +11,7 @@ import { lockedAtom } from "./lock";
 import { createCache, overviewQuery } from "./queries";
 import { refreshCache } from "./refresh";
 import type { OpenServices, Services } from "./services";
+import { pruneSheet } from "./staged-sheet";
 import type { Store } from "./store";
 import { pruneUndo } from "./undo";
 
@@ -40,6 +41,7 @@ export async function launch(services: Services): Promise<Launched> {
     (changes) => refreshCache(cache, opened, changes),
     (changes) => pruneViewPrefs(preferences, changes),
     (changes) => pruneDrafts(store, changes),
+    (changes) => pruneSheet(store, changes),
     (changes) => pruneUndo(store, changes),
     ({ settings = {} }) => guard.adopt(settings),
     () => haptics.confirm(),

@@ -127,11 +127,11 @@ export function drive(page) {
       };
     },
 
-    /** From Settings. Takes a path, or a name and a buffer. */
-    async pickFile(file) {
+    /** Takes a path, or a name and a buffer. */
+    async pickFile(file, opener = "Import file") {
       const [chooser] = await Promise.all([
         page.waitForEvent("filechooser"),
-        tap("Import file"),
+        tap(opener),
       ]);
       await chooser.setFiles(
         typeof file === "string"

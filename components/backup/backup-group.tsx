@@ -1,12 +1,12 @@
 import { useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
+import { undoImport } from "@/components/overlays/import-undo";
 import { Group, ListRow } from "@/components/ui/list";
 import { useServices } from "@/hooks/app/use-services";
 import { useExportLog } from "@/hooks/backup/use-export-log";
 import { useExports } from "@/hooks/backup/use-exports";
 import { dayOf } from "@/libs/days";
 import { importUndoAtom } from "@/state/undo";
-import { undoImport } from "./import-undo";
 import type { BackupTask } from "./use-backup-task";
 
 function useLastExport(): string | undefined {

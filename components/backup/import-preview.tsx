@@ -1,5 +1,6 @@
 import { useStore } from "jotai";
 import { useMemo, useState, type ReactNode } from "react";
+import { reportImport } from "@/components/overlays/import-undo";
 import { ModalScreen } from "@/components/screen/modal-screen";
 import { Button, TextButton } from "@/components/ui/button";
 import { VStack } from "@/components/ui/layout";
@@ -19,7 +20,6 @@ import type { OnProgress } from "@/libs/progress";
 import type { Records } from "@/libs/records";
 import { dropImport, type ReadyImport } from "@/state/staged-import";
 import { FileSummary } from "./file-summary";
-import { reportImport } from "./import-undo";
 import { ModeOption } from "./mode-option";
 import { PlanList } from "./plan-list";
 

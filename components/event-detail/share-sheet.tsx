@@ -1,12 +1,15 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Sheet } from "@/components/overlays/overlay";
 import { FailureNote } from "@/components/ui/failure-note";
 import { layout, VStack } from "@/components/ui/layout";
-import { ListRow } from "@/components/ui/list";
+import { ListRow, useListStyles } from "@/components/ui/list";
 import { JobProgress } from "@/components/ui/progress-bar";
 import { useLongTask } from "@/hooks/app/use-task";
 import { useExports } from "@/hooks/backup/use-exports";
 import type { BudgetEvent } from "@/libs/records";
+import { routes } from "@/libs/routes";
 
 const WAYS = [
   {
@@ -39,6 +42,11 @@ export function ShareSheet({
   const share = useExports();
   const task = useLongTask();
 
+  async function addFromSpreadsheet(): Promise<void> {
+    onClose();
+    router.navigate(routes.spreadsheet(event.id));
+  }
+
   return (
     <Sheet title="Share event" onClose={onClose}>
       {WAYS.map(({ format, ...row }) => (
@@ -53,6 +61,14 @@ export function ShareSheet({
           }
         />
       ))}
+      <View style={useListStyles().divided}>
+        <ListRow
+          icon="download"
+          label="Add from spreadsheet"
+          hint="A CSV file, or pasted cells"
+          onPress={() => task.run(addFromSpreadsheet)}
+        />
+      </View>
       <VStack style={layout.gutters}>
         <JobProgress label="Preparing the file…" progress={task.progress} />
         <FailureNote failure={task.failure} />

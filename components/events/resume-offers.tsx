@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import { useAtom, useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
-import { useEvents } from "@/hooks/data/use-overview";
+import { useEvent, useEvents } from "@/hooks/data/use-overview";
 import { routes } from "@/libs/routes";
-import { quoted } from "@/libs/text/words";
+import { dotted, quoted } from "@/libs/text/words";
 import { draftsAtom, dropDraft, keepDraft } from "@/state/drafts";
 import { stagedImportAtom } from "@/state/staged-import";
+import { stagedSheetAtom } from "@/state/staged-sheet";
 import { offerUndo } from "@/state/undo";
 import { Banner } from "./banner";
 
@@ -35,11 +36,13 @@ function Offer({ title, hint, href, onDiscard, onRestore }: Props): ReactNode {
   );
 }
 
-/** The forms and the import that were interrupted. */
+/** The forms and imports that were interrupted. */
 export function ResumeOffers(): ReactNode {
   const store = useStore();
   const drafts = useAtomValue(draftsAtom);
   const [staged, setStaged] = useAtom(stagedImportAtom);
+  const [sheet, setSheet] = useAtom(stagedSheetAtom);
+  const sheetEvent = useEvent(sheet?.eventId);
   const hasEvents = useEvents().length > 0;
   const importOffer = {
     title: "Import",
@@ -59,6 +62,15 @@ export function ResumeOffers(): ReactNode {
           onRestore={() => keepDraft(store, draft)}
         />
       ))}
+      {sheet && Boolean(sheet.source || sheet.pasted || sheet.failure) && (
+        <Offer
+          title="Add from spreadsheet"
+          hint={dotted(sheet.source?.name, sheetEvent?.name)}
+          href={routes.spreadsheet(sheet.eventId)}
+          onDiscard={() => setSheet(null)}
+          onRestore={() => setSheet(sheet)}
+        />
+      )}
       {staged?.status === "ready" && (
         <Offer {...importOffer} hint={staged.file.name} href={routes.import} />
       )}

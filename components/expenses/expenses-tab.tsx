@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useOpenEvent } from "@/components/event-detail/event-context";
 import { FilterControl } from "@/components/filter/filter-control";
 import { Notice } from "@/components/screen/notice";
+import { TextButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Figure } from "@/components/ui/figure";
 import { HStack, layout } from "@/components/ui/layout";
@@ -121,7 +122,12 @@ export function ExpensesTab({
               icon="shopping-bag"
               title="No expenses yet"
               detail="Tap + to log the first one."
-            />
+            >
+              <TextButton
+                label="Add from spreadsheet"
+                onPress={() => router.navigate(routes.spreadsheet(event.id))}
+              />
+            </Notice>
           )
         }
       />

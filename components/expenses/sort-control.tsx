@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { Sheet } from "@/components/overlays/overlay";
+import { ChoiceSheet } from "@/components/overlays/choice-sheet";
 import { Chip } from "@/components/ui/chip";
-import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/components/ui/icon-set";
-import { ListRow } from "@/components/ui/list";
 import { useViewport } from "@/components/ui/viewport";
 import type { Sort } from "@/libs/view/sort";
 import { TOOLBAR_WORD_ROOM } from "./pinned-toolbar";
@@ -56,11 +53,6 @@ export function SortControl({ sort, brief, onChange }: Props): ReactNode {
   const { width, fontScale } = useViewport();
   const current = nameOf(sort);
 
-  function choose(next: Sort): void {
-    setOpen(false);
-    onChange(next);
-  }
-
   return (
     <>
       <Chip
@@ -76,25 +68,17 @@ export function SortControl({ sort, brief, onChange }: Props): ReactNode {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title="Sort by" onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label="Order">
-            {SORTS.map((option) => {
-              const label = nameOf(option);
-              const chosen = label === current;
-              return (
-                <ListRow
-                  key={label}
-                  role="radio"
-                  aria-checked={chosen}
-                  icon={FIELDS[option.sortField].icon}
-                  label={label}
-                  trail={chosen && <Icon name="check" tone="accent" />}
-                  onPress={() => choose(option)}
-                />
-              );
-            })}
-          </View>
-        </Sheet>
+        <ChoiceSheet
+          title="Sort by"
+          options={SORTS.map((value) => ({
+            value,
+            label: nameOf(value),
+            icon: FIELDS[value.sortField].icon,
+          }))}
+          isChosen={(option) => nameOf(option) === current}
+          onChoose={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

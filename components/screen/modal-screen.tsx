@@ -29,6 +29,8 @@ type Props = {
   footer?: ReactNode;
   /** For a screen that has no part to spare for a toast. */
   hidesToasts?: boolean;
+  /** For a route that looks like the modal ones, and is not presented as one. */
+  fullScreen?: boolean;
   children: ReactNode;
 };
 
@@ -42,13 +44,14 @@ export function ModalScreen({
   failure = null,
   footer,
   hidesToasts,
+  fullScreen,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, onFooterLayout] = useHeight(0);
   const edges = {
-    marginTop: Platform.OS === "ios" ? 0 : top,
+    marginTop: Platform.OS === "ios" && !fullScreen ? 0 : top,
     marginBottom: bottom,
   };
 

@@ -4,10 +4,9 @@ import { SymbolChips } from "@/components/fields/symbol-chips";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Figure } from "@/components/ui/figure";
 import { layout, VStack } from "@/components/ui/layout";
-import { Group } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { themed } from "@/components/ui/theme";
-import { TickRow } from "@/components/ui/tick-row";
+import { TickOption } from "@/components/ui/tick-row";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { useServices } from "@/hooks/app/use-services";
 import { useDefaultSymbol, useEvents } from "@/hooks/data/use-overview";
@@ -81,18 +80,11 @@ export function CurrencyForm(): ReactNode {
         />
       </Field>
       {events.length > 0 && (
-        <Group onCard>
-          <TickRow
-            ticked={form.values.changesEvents}
-            onPress={() =>
-              form.set({ changesEvents: !form.values.changesEvents })
-            }
-          >
-            <Text style={layout.fill}>
-              {`Also change the ${counted(events.length, "event")} in ${isolated(symbol) || "no currency"}`}
-            </Text>
-          </TickRow>
-        </Group>
+        <TickOption
+          label={`Also change the ${counted(events.length, "event")} in ${isolated(symbol) || "no currency"}`}
+          ticked={form.values.changesEvents}
+          onChange={(changesEvents) => form.set({ changesEvents })}
+        />
       )}
       <Text type="caption" tone="muted">
         New events start with this symbol. Amounts are not converted.

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { hideToast } from "@/components/overlays/toast";
 import { Group, ListRow } from "@/components/ui/list";
 import {
   useCategories,
@@ -63,7 +62,7 @@ export function AppGroup({ onAsk }: { onAsk(): void }): ReactNode {
 
   function askToErase(): void {
     onAsk();
-    hideToast();
+
     setErasing(true);
   }
 

@@ -16,8 +16,8 @@ const LOOKS = {
   destructive: { ground: "danger", ink: "onDanger" },
 } satisfies Record<string, { ground: Tone; ink: Tone }>;
 
-/** With large text, two of these must still leave room for a title between them. */
-const TEXT_BUTTON_ROOM = 76;
+/** With large text, Cancel and Save must still leave room for a title between them. */
+const ONE_WORD_ROOM = 76;
 
 type Props = Omit<TappableProps, "children"> & { label: string };
 
@@ -67,7 +67,7 @@ export function TextButton({
       <FittedText
         type={bold ? "header" : "body"}
         tone="accent"
-        room={TEXT_BUTTON_ROOM}
+        room={label.includes(" ") ? undefined : ONE_WORD_ROOM}
         centred
       >
         {label}

@@ -14,6 +14,7 @@ import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -96,6 +97,7 @@ export const ICONS = {
   "chevron-down": ChevronDown,
   "chevron-left": ChevronLeft,
   "chevron-right": ChevronRight,
+  "chevrons-up-down": ChevronsUpDown,
   circle: Circle,
   "circle-alert": CircleAlert,
   "circle-check": CircleCheck,

@@ -26,7 +26,12 @@ export function Group({
   return (
     <VStack>
       {title && (
-        <Text role="heading" type="label" tone="muted" style={layout.gutters}>
+        <Text
+          role="heading"
+          type="label"
+          tone="muted"
+          style={!onCard && layout.gutters}
+        >
           {title}
         </Text>
       )}

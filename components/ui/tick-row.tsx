@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { Icon } from "./icon";
-import { useListStyles } from "./list";
+import { layout } from "./layout";
+import { Group, useListStyles } from "./list";
 import { Tappable, type TappableProps } from "./tappable";
+import { Text } from "./text";
 
 type Props = TappableProps & { ticked: boolean; children: ReactNode };
 
@@ -26,5 +28,26 @@ export function TickRow({
       />
       {children}
     </Tappable>
+  );
+}
+
+type OptionProps = {
+  label: string;
+  ticked: boolean;
+  onChange(ticked: boolean): void;
+};
+
+/** One such row on its own, in a form. */
+export function TickOption({
+  label,
+  ticked,
+  onChange,
+}: OptionProps): ReactNode {
+  return (
+    <Group onCard>
+      <TickRow ticked={ticked} onPress={() => onChange(!ticked)}>
+        <Text style={layout.fill}>{label}</Text>
+      </TickRow>
+    </Group>
   );
 }

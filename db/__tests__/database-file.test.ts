@@ -1,7 +1,7 @@
 import { readBackup } from "@/libs/backup/read";
 import { deletionOf } from "@/libs/changes/expenses";
 import { explain } from "@/libs/errors";
-import { MAX_FILE_BYTES, MAX_RECORDS } from "@/libs/limits";
+import { MAX_MEGABYTES, MAX_RECORDS } from "@/libs/limits";
 import {
   aCategory,
   aFirstLaunch,
@@ -82,7 +82,9 @@ it("stores the longest expenses compactly enough for a full export to fit the fi
   const perExpense =
     ((await install.databaseFile.exportCopy()).length - exported.length) /
     expenses.length;
-  expect(perExpense * MAX_RECORDS.expenses).toBeLessThan(MAX_FILE_BYTES);
+  expect(perExpense * MAX_RECORDS.expenses).toBeLessThan(
+    MAX_MEGABYTES.backup * 1e6,
+  );
 });
 
 it.each([

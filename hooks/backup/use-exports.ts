@@ -1,16 +1,17 @@
 import { useStore } from "jotai";
-import { assertFileSize, type Backup } from "@/libs/backup/format";
+import type { Backup } from "@/libs/backup/format";
 import { backupToJson, withUsedCategories } from "@/libs/backup/write";
 import { budgetsIn } from "@/libs/categories/budgets";
 import { dayOf } from "@/libs/days";
 import { failAs } from "@/libs/errors";
 import { createMoney } from "@/libs/money/money";
+import { assertFileSize } from "@/libs/picked-file";
 import type { OutgoingFile, OutgoingPdf } from "@/libs/ports";
 import type { OnProgress } from "@/libs/progress";
 import type { BudgetEvent, Expense } from "@/libs/records";
-import { expensesToCsv } from "@/libs/share/csv";
 import { exportName } from "@/libs/share/file-name";
 import { reportToHtml } from "@/libs/share/report";
+import { expensesToCsv } from "@/libs/spreadsheet/write";
 import { sortExpenses } from "@/libs/view/sort";
 import { lockedAtom } from "@/state/lock";
 import { endUndo } from "@/state/undo";
@@ -37,7 +38,7 @@ function backupFile(
   mimeType: string,
   content: Uint8Array,
 ): OutgoingFile {
-  assertFileSize(content.length);
+  assertFileSize(content.length, "backup");
   return { name, mimeType, content };
 }
 
@@ -110,7 +111,11 @@ export function useExports(): Exports {
         name: exportName("csv", now, event.name),
         mimeType: "text/csv",
         content: new TextEncoder().encode(
-          expensesToCsv(await oldestFirst(event), labelOf),
+          expensesToCsv(
+            await oldestFirst(event),
+            labelOf,
+            createMoney(locale, event.currencySymbol),
+          ),
         ),
       })),
 

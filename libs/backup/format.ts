@@ -1,6 +1,5 @@
 import { AppError } from "../errors";
 import type { Instant } from "../instants";
-import { MAX_FILE_BYTES } from "../limits";
 import { SCHEMA_VERSION, type BudgetEvent, type Records } from "../records";
 
 export const FORMAT_TAG = "event-budget-backup";
@@ -20,10 +19,6 @@ export type Backup = Omit<Records, "events"> & {
 };
 
 export type BackupFile = { name: string; kind: "json" | "db"; backup: Backup };
-
-export function assertFileSize(size: number): void {
-  if (size > MAX_FILE_BYTES) throw new AppError("file-too-large");
-}
 
 export function assertBackupVersion(
   version: unknown,

@@ -1,21 +1,18 @@
-import { AppError, failAs } from "../errors";
+import { AppError } from "../errors";
+import { bytesOf } from "../picked-file";
 import type { DatabaseFile, PickedFile } from "../ports";
 import type { OnProgress } from "../progress";
-import { assertFileSize, FORMAT_TAG, type BackupFile } from "./format";
+import { FORMAT_TAG, type BackupFile } from "./format";
 import { validateBackup } from "./validate";
 
 const SQLITE_MAGIC = "SQLite format 3\0";
 /** A JSON backup names its format within this much of its start. */
 const HEADER_BYTES = 1_000;
 
-async function bytesOf(file: PickedFile): Promise<Uint8Array> {
-  try {
-    assertFileSize(file.size);
-    return await file.read().catch(failAs("file-unreadable"));
-  } finally {
-    file.release();
-  }
-}
+/** Plain text in which two lines have a separator. */
+const LOOKS_LIKE_CSV = /^[^\0{,;\t]*[,;\t].*[\r\n][^\0,;\t]*[,;\t]/;
+const WHERE_CSV_GOES =
+  "To bring in a spreadsheet, open its event, tap Share, and choose Add from spreadsheet.";
 
 function startOf(bytes: Uint8Array, length: number): string {
   return String.fromCharCode(...bytes.subarray(0, length));
@@ -26,8 +23,11 @@ function parseJson(bytes: Uint8Array): unknown {
     return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch (cause) {
     // The cause is left behind, since it quotes the file.
-    if (!startOf(bytes, HEADER_BYTES).includes(FORMAT_TAG)) {
-      throw new AppError("not-a-backup");
+    const start = startOf(bytes, HEADER_BYTES);
+    if (!start.includes(FORMAT_TAG)) {
+      throw new AppError("not-a-backup", {
+        detail: LOOKS_LIKE_CSV.test(start) ? WHERE_CSV_GOES : undefined,
+      });
     }
     const how =
       cause instanceof SyntaxError
@@ -45,7 +45,7 @@ export async function readBackup(
   databaseFile: DatabaseFile,
   onProgress?: OnProgress,
 ): Promise<BackupFile> {
-  const bytes = await bytesOf(file);
+  const bytes = await bytesOf(file, "backup");
   const kind =
     startOf(bytes, SQLITE_MAGIC.length) === SQLITE_MAGIC ? "db" : "json";
   const contents =

@@ -6,6 +6,8 @@ import { parseAmount, type ParsedAmount } from "./parse-amount";
 /** Writes and reads amounts for one locale and currency symbol. */
 export type Money = {
   symbol: string;
+  decimalMark: string;
+  groupingMark: string;
   /** "$1,234.50", "−$69.50" or "¥980". */
   format(minor: number): string;
   /** "1,234.50", as a field holds it. */
@@ -46,6 +48,8 @@ export function createMoney(locale: Locale, symbol: string): Money {
 
   return {
     symbol,
+    decimalMark,
+    groupingMark,
     formatBare,
     format: (minor) =>
       (minor < 0 ? "−" : "") + prefix + formatBare(Math.abs(minor)),

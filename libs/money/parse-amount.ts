@@ -29,7 +29,8 @@ function latinDigit(digit: string): string {
   return String((code - zero) % 10);
 }
 
-function plainCharacters(text: string): string {
+export function plainCharacters(text: string): string {
+  if (/^[!-~]*$/.test(text)) return text;
   return text
     .replace(DIRECTION_MARKS, "")
     .replace(/(?!\d)\p{Nd}/gu, latinDigit)

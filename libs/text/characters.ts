@@ -37,3 +37,9 @@ const FIRST_CHARACTER =
 export function initialOf(text: string): string {
   return (FIRST_CHARACTER.exec(text)?.[0] ?? "").toUpperCase();
 }
+
+/** SQLite would cut a text at a NUL, and spoil half of a surrogate pair. */
+export function isStorable(text: string): boolean {
+  // With the u flag, the surrogate range matches only a half that stands alone.
+  return !/[\0\ud800-\udfff]/u.test(text);
+}

@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { MAX_FILE_BYTES } from "@/libs/limits";
 import { aBackup, anExpense, aPickedFile, someRecords } from "../builders";
 import { installWith } from "../sqlite";
 import {
@@ -93,7 +92,7 @@ it.each(["Merge", "Replace all data"])(
 it("does not hand out a .db that is too large to import", async () => {
   screen.unmount();
   const databaseFile = {
-    exportCopy: async () => ({ length: MAX_FILE_BYTES + 1 }),
+    exportCopy: async () => ({ length: 150_000_001 }),
   };
   const services = servicesOn(async () => ({ ...install, databaseFile }));
   await launch(services);

@@ -226,3 +226,21 @@ it.each(["while away", "after the return"])(
     expectLocked();
   },
 );
+
+it("resumes a spreadsheet that the lock interrupted, with its ticks", async () => {
+  services.files.pick.mockResolvedValue(
+    aPickedFile("Band,100\nRings,200", "costs.csv"),
+  );
+  await tap(
+    ...PIN,
+    /^Garden wedding/,
+    "Share event",
+    "Add from spreadsheet",
+    "Choose file",
+  );
+  await press("checkbox", /^Rings/);
+  await stayAway(60);
+  expectLocked();
+  await tap(...PIN, "Resume", "Add 1 expense · $100.00");
+  await expectText("$870.00 remaining");
+});
