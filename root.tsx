@@ -31,6 +31,12 @@ export function Root({ services }: { services: Services }): ReactNode {
     }
   }, [outcome, services]);
 
+  // The screens' code loads while the storage opens, which happens on another thread.
+  useEffect(() => {
+    const timer = setTimeout(() => screens.keys().forEach(screens));
+    return () => clearTimeout(timer);
+  }, []);
+
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

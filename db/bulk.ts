@@ -116,9 +116,8 @@ export async function deleteRows(
     "id" in table
       ? table.id
       : sql`${table.eventId} || ' ' || ${table.categoryId}`;
-  await orm
-    .delete(table)
-    .where(
-      sql`${key} IN (SELECT value FROM json_each(${JSON.stringify(keys)}))`,
-    );
+  // By rowid, which visits each page once. Ids are random, and would come back to it again and again.
+  await orm.delete(table).where(sql`rowid IN (
+    SELECT rowid FROM ${table} WHERE ${key} IN (SELECT value FROM json_each(${JSON.stringify(keys)}))
+  )`);
 }

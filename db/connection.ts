@@ -6,6 +6,8 @@ export type SqlValue = string | number | null;
 export interface Connection {
   /** Runs one statement, and returns each row as a list of values. */
   query(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
+  /** Runs any number of statements in one call to native code, and drops their rows. */
+  exec(sql: string): Promise<void>;
   inTransaction(): Promise<boolean>;
   serialize(): Promise<Uint8Array>;
   close(): Promise<void>;
@@ -26,32 +28,18 @@ export function ormOn(connection: Connection): Orm {
   }));
 }
 
-/** Runs a job once every job before it has ended. */
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
-
-/** With one connection, a queue is what keeps other calls out of a transaction. */
-export function createQueue(): Queue {
-  let last: Promise<unknown> = Promise.resolve();
-  const forget = (): void => {};
-  return (job) => {
-    const result = last.then(job);
-    last = result.then(forget, forget);
-    return result;
-  };
-}
-
 export async function transact(
   connection: Connection,
   work: () => Promise<void>,
 ): Promise<void> {
-  await connection.query("BEGIN IMMEDIATE");
+  await connection.exec("BEGIN IMMEDIATE");
   try {
     await work();
-    await connection.query("COMMIT");
+    await connection.exec("COMMIT");
   } catch (error) {
     // On a full disk SQLite may have rolled back already. The first error is the one to report.
     if (await connection.inTransaction()) {
-      await connection.query("ROLLBACK").catch(() => {});
+      await connection.exec("ROLLBACK").catch(() => {});
     }
     throw error;
   }

@@ -1,10 +1,10 @@
 import { AppError, failAs } from "@/libs/errors";
 import type { OpenStorage, Storage } from "@/libs/ports";
+import { createQueue } from "@/libs/queue";
 import { NO_PIN, SCHEMA_VERSION } from "@/libs/records";
 import type { Changes } from "@/libs/repository";
 import { assertCounts } from "./bulk";
 import {
-  createQueue,
   ormOn,
   withCopy,
   type Connection,
@@ -16,8 +16,8 @@ import { createSqliteRepository } from "./sqlite-repository";
 import { settings } from "./tables";
 
 const PRAGMAS = [
-  // Three of the longest expenses fit on a page, which keeps a full database under the file limit.
-  "page_size = 8192",
+  // Large pages make fewer reads and writes, and waste little room beside the longest expenses.
+  "page_size = 16384",
   "cache_size = -16000",
   "secure_delete = ON",
   "temp_store = MEMORY",
@@ -25,7 +25,7 @@ const PRAGMAS = [
 
 /** Writes nothing to a database that is unreadable or from a newer version. */
 async function prepare(connection: Connection, seed: Changes): Promise<void> {
-  for (const pragma of PRAGMAS) await connection.query(`PRAGMA ${pragma}`);
+  await connection.exec(PRAGMAS.map((pragma) => `PRAGMA ${pragma};`).join(""));
 
   const version = await versionOf(connection);
   if (version > SCHEMA_VERSION) throw new AppError("data-too-new");
@@ -33,10 +33,10 @@ async function prepare(connection: Connection, seed: Changes): Promise<void> {
   else if (version < SCHEMA_VERSION) {
     await migrate(connection, version).catch(failAs("upgrade-failed"));
   }
-  await connection.query("PRAGMA foreign_keys = ON");
+  await connection.exec("PRAGMA foreign_keys = ON");
   // Still the rollback journal, without making and deleting a file for each write.
   // After the version check, because leaving WAL mode rewrites the file.
-  await connection.query("PRAGMA journal_mode = TRUNCATE");
+  await connection.exec("PRAGMA journal_mode = TRUNCATE");
 }
 
 async function exportable(copy: Connection): Promise<Uint8Array> {
@@ -55,6 +55,7 @@ async function open(engine: SqliteEngine, seed: Changes): Promise<Storage> {
     throw error;
   }
 
+  // With one connection, a queue is what keeps other calls out of a transaction.
   const enqueue = createQueue();
   return {
     repository: createSqliteRepository(connection, enqueue),

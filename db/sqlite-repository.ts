@@ -1,17 +1,12 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { failAs, rootCause } from "@/libs/errors";
 import type { Instant } from "@/libs/instants";
+import type { Queue } from "@/libs/queue";
 import type { ChangeCount, Repository } from "@/libs/repository";
 import { applyChanges } from "./apply-changes";
 import { selectRecords, selectRows } from "./bulk";
-import {
-  ormOn,
-  transact,
-  type Connection,
-  type Orm,
-  type Queue,
-} from "./connection";
-import { selectOverview } from "./overview";
+import { ormOn, transact, type Connection, type Orm } from "./connection";
+import { selectCategoryUse, selectOverview } from "./overview";
 import { deletions, expenses } from "./tables";
 
 function failWrite(error: unknown): never {
@@ -37,17 +32,18 @@ export function createSqliteRepository(
   const orm = ormOn(connection);
   return {
     overview: () => enqueue(() => selectOverview(orm)),
+    categoryUse: () => enqueue(() => selectCategoryUse(orm)),
     records: (eventId) => enqueue(() => selectRecords(orm, eventId)),
     changesSince: (instant) => enqueue(() => countChanges(orm, instant ?? "")),
     expensesOf: (eventId) =>
       enqueue(() => selectRows(orm, expenses, eq(expenses.eventId, eventId))),
     latestExpenses: (limit) =>
       enqueue(() =>
-        orm
-          .select()
-          .from(expenses)
-          .orderBy(desc(expenses.updatedAt))
-          .limit(limit),
+        selectRows(
+          orm,
+          expenses,
+          sql`rowid IN (SELECT rowid FROM ${expenses} ORDER BY rowid DESC LIMIT ${limit})`,
+        ),
       ),
 
     write: (changes, onProgress) =>

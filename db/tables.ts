@@ -98,9 +98,25 @@ export const expenses = sqliteTable(
     updatedAt: text().notNull(),
     stamps: text({ mode: "json" }).$type<Stamps>(),
   },
-  ({ eventId, categoryId, name, amountMinor, kind, paidMinor, note }) => [
+  ({
+    eventId,
+    categoryId,
+    name,
+    amountMinor,
+    kind,
+    paidMinor,
+    dueDate,
+    date,
+    note,
+    updatedAt,
+  }) => [
     index("expenses_by_event").on(eventId),
     index("expenses_by_category").on(categoryId),
+    // With these two, the overview adds up without reading a name or a note.
+    index("expenses_by_day").on(eventId, date, kind, amountMinor, updatedAt),
+    index("expenses_unpaid")
+      .on(eventId, dueDate, kind, amountMinor, paidMinor)
+      .where(sql`paidMinor < amountMinor`),
     check("expense_name", hasLength(name, 1, MAX_LENGTH.name)),
     check("expense_amount", isAmount(amountMinor, 1)),
     check("expense_kind", isOneOf(kind, EXPENSE_KINDS)),

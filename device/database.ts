@@ -24,6 +24,7 @@ function asConnection(database: SQLiteDatabase): Connection {
         await statement.finalizeAsync().catch(() => {});
       }
     },
+    exec: (sql) => database.execAsync(sql),
     inTransaction: () => database.isInTransactionAsync(),
     serialize: () => database.serializeAsync(),
     close: () => database.closeAsync(),

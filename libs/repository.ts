@@ -42,8 +42,6 @@ export type Overview = {
   /** In the order that they were added. */
   categories: Category[];
   categoryBudgets: CategoryBudget[];
-  /** The number of expenses, by category id. Unused categories are absent. */
-  categoryUse: Record<string, number>;
 };
 
 /** One write. Its parts apply in the order that they are declared here. */
@@ -62,7 +60,9 @@ export type ChangeCount = { count: number; oldestAt: Instant | null };
 export interface Repository {
   overview(): Promise<Overview>;
   expensesOf(eventId: string): Promise<Expense[]>;
-  /** Of all events, the most recently changed first. */
+  /** The number of expenses, by category id. Unused categories are absent. */
+  categoryUse(): Promise<Record<string, number>>;
+  /** The last to be added, of all events. */
   latestExpenses(limit: number): Promise<Expense[]>;
   /** All of them, or one event's with every category. */
   records(eventId?: string): Promise<Records>;

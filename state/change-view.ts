@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { withView, type EventExpenses } from "@/libs/view/expense-list";
 import { writeViewPrefs, type ViewPrefs } from "@/libs/view/view-prefs";
+import { notifyScreens } from "./notify";
 import { expenseListQuery } from "./queries";
 import type { OpenServices } from "./services";
 
@@ -16,6 +17,7 @@ export function changeView(
     expenseListQuery(services, eventId).queryKey,
     (list) => list && withView(list, change, locale.tag),
   );
+  notifyScreens();
   // On a full disk the choice still holds until the app closes.
   if (next) writeViewPrefs(preferences, eventId, next.view).catch(logError);
 }

@@ -1,4 +1,4 @@
-import { notifyManager, QueryCache, QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { readExportLog, type ExportLog } from "@/libs/backup/export-log";
 import type { Instant } from "@/libs/instants";
 import type { LogError } from "@/libs/ports";
@@ -23,9 +23,6 @@ type Query<Data> = {
 };
 
 export const EXPENSE_LISTS = ["expense-lists"] as const;
-
-// By default screens hear of new data after a timer, which shows the old balance for a frame.
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export function createCache(logError: LogError): QueryClient {
   return new QueryClient({
@@ -96,14 +93,25 @@ export function exportLogQuery({ preferences }: Sources): Query<ExportLog> {
   };
 }
 
-export const CHANGE_COUNTS = ["change-counts"] as const;
+/** Counts that few screens show, which are read again only when one of those is open. */
+export const COUNTS = ["counts"] as const;
+
+export function categoryUseQuery({
+  repository,
+}: Sources): Query<Record<string, number>> {
+  return {
+    queryKey: [...COUNTS, "category-use"],
+    queryFn: () => repository.categoryUse(),
+    gcTime: 0,
+  };
+}
 
 export function changesSinceQuery(
   { repository }: Sources,
   instant: Instant | null,
 ): Query<ChangeCount> {
   return {
-    queryKey: [...CHANGE_COUNTS, instant ?? ""],
+    queryKey: [...COUNTS, "changes", instant ?? ""],
     queryFn: () => repository.changesSince(instant),
   };
 }

@@ -1,4 +1,4 @@
-import { ascending, byId } from "@/libs/collections";
+import { byId } from "@/libs/collections";
 import { AppError } from "@/libs/errors";
 import { NO_TOTALS, withCharges } from "@/libs/money/event-totals";
 import { DEFAULT_SETTINGS } from "@/libs/records";
@@ -60,16 +60,19 @@ export function createMemoryRepository(): Repository {
   }
 
   return {
-    async overview() {
+    async categoryUse() {
       const categoryUse = {};
       for (const { categoryId } of records.expenses) {
         if (categoryId) {
           categoryUse[categoryId] = (categoryUse[categoryId] ?? 0) + 1;
         }
       }
+      return categoryUse;
+    },
+    async overview() {
       const events = records.events.map(summarise).sort(byLastUse);
       const { categories, categoryBudgets } = records;
-      return { settings, events, categories, categoryBudgets, categoryUse };
+      return { settings, events, categories, categoryBudgets };
     },
     async records(eventId) {
       const others = records.events.filter(
@@ -84,10 +87,7 @@ export function createMemoryRepository(): Repository {
       return { count: stamps.length, oldestAt: stamps.sort()[0] ?? null };
     },
     expensesOf: async (eventId) => of("expenses", eventId),
-    latestExpenses: async (limit) =>
-      records.expenses
-        .toSorted((a, b) => ascending(b.updatedAt, a.updatedAt))
-        .slice(0, limit),
+    latestExpenses: async (limit) => records.expenses.slice(-limit),
 
     async write(
       { clear, remove = {}, put = {}, settings: changed },

@@ -96,8 +96,8 @@ describe.each([
         { spentMinor: MAX_AMOUNT_MINOR + 530_00, expenseCount: 3 },
         { spentMinor: 0, expenseCount: 0 },
       ],
-      categoryUse: { [music.id]: 1 },
     });
+    expect(await repository.categoryUse()).toEqual({ [music.id]: 1 });
   });
 
   it("orders events by the latest edit or deletion in them", async () => {
@@ -195,7 +195,7 @@ describe.each([
     await repository.write(changes);
     const list = { view: DEFAULT_VIEW, expenses: [band, cake] };
     expect(await repository.expensesOf(EVENT_ID)).toEqual(
-      listAfter(EVENT_ID, list, changes, "en").expenses,
+      listAfter(EVENT_ID, list, changes, "en").list.expenses,
     );
   });
 

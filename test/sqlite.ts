@@ -13,6 +13,9 @@ export async function connect(bytes?) {
       if (/^PRAGMA \w+ =/.test(sql)) pragmas.push(sql);
       return database.exec(sql, params)[0]?.values ?? [];
     },
+    async exec(sql) {
+      await this.query(sql);
+    },
     async inTransaction() {
       try {
         database.run("BEGIN; ROLLBACK");

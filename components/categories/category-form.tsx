@@ -1,13 +1,10 @@
+import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { DeleteRow } from "@/components/fields/delete-row";
 import { TextField } from "@/components/fields/field";
 import { FormScreen } from "@/components/screen/form-screen";
 import { useServices } from "@/hooks/app/use-services";
-import {
-  useCategories,
-  useCategoryBudgets,
-  useCategoryUse,
-} from "@/hooks/data/use-overview";
+import { useCategories, useCategoryBudgets } from "@/hooks/data/use-overview";
 import { useForm } from "@/hooks/forms/use-form";
 import { newCategory } from "@/libs/categories/categories";
 import { likelyIcon, type CategoryIcon } from "@/libs/categories/icons";
@@ -15,6 +12,7 @@ import { categoryFormSchema, type CategoryFields } from "@/libs/forms/category";
 import type { Category } from "@/libs/records";
 import { routes } from "@/libs/routes";
 import { counted, nounFor } from "@/libs/text/words";
+import { categoryUseQuery } from "@/state/queries";
 import { ColourField } from "./colour-field";
 import { IconField } from "./icon-field";
 
@@ -44,7 +42,7 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
   const budgets = useCategoryBudgets().filter(
     ({ categoryId, amountMinor }) => categoryId === start.id && amountMinor > 0,
   ).length;
-  const uses = useCategoryUse()[start.id] ?? 0;
+  const uses = useQuery(categoryUseQuery(useServices())).data;
   const form = useForm({
     title: category ? "Edit category" : "New category",
     href: routes.categoryForm(category?.id),
@@ -84,11 +82,11 @@ export function CategoryForm({ category }: { category?: Category }): ReactNode {
         onChange={(colour) => form.set({ colour })}
       />
       <IconField category={form.values} onChange={chooseIcon} />
-      {category && (
+      {category && uses && (
         <DeleteRow
           label="Delete category"
           name={category.name}
-          consequence={consequenceOf(uses, budgets)}
+          consequence={consequenceOf(uses[category.id] ?? 0, budgets)}
           onDelete={remove}
         />
       )}

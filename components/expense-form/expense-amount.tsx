@@ -53,12 +53,15 @@ function useCategoryLeftover(
   const expenses = useSpending(event.id).spending?.expenses;
   const othersMinor = useMemo(
     () =>
-      sumOf(
-        expenses?.filter(
-          (other) => other.categoryId === categoryId && other.id !== stored?.id,
-        ) ?? [],
-      ),
-    [expenses, categoryId, stored],
+      budgetMinor && expenses
+        ? sumOf(
+            expenses.filter(
+              (other) =>
+                other.categoryId === categoryId && other.id !== stored?.id,
+            ),
+          )
+        : 0,
+    [budgetMinor, expenses, categoryId, stored],
   );
   if (!budgetMinor || !expenses) return null;
   return {

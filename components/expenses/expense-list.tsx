@@ -3,9 +3,9 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from "@shopify/flash-list";
+import { useAtomValue } from "jotai";
 import {
   useLayoutEffect,
-  useMemo,
   useRef,
   type ReactElement,
   type ReactNode,
@@ -24,15 +24,13 @@ import {
   useMoney,
 } from "@/hooks/data/use-overview";
 import type { Expense } from "@/libs/records";
-import {
-  isExpense,
-  withDayHeadings,
-  type ListItem,
-} from "@/libs/view/day-groups";
+import { isExpense, type ListItem } from "@/libs/view/day-groups";
 import { noteExcerpt } from "@/libs/view/search";
 import type { ViewPrefs } from "@/libs/view/view-prefs";
+import { justSavedAtom } from "@/state/just-saved";
 import { ExpenseRow } from "./expense-row";
-import { useMarkedRow } from "./use-marked-row";
+import { RowFinder } from "./row-finder";
+import { useListItems } from "./use-list-items";
 import { useRowMenu } from "./use-row-menu";
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
@@ -41,7 +39,7 @@ const AnimatedList = Animated.createAnimatedComponent(FlashList<ListItem>);
 const DRAW_DISTANCE = 200;
 
 /** Mounted in one pass. The list would otherwise measure its way there two rows at a time. */
-const FIRST_SCREENFUL = 10;
+const FIRST_SCREENFUL = 8;
 
 const keyOf = (item: ListItem): string =>
   isExpense(item) ? item.id : item.day;
@@ -73,20 +71,16 @@ export function ExpenseList({
   const onScroll = useCollapseOnScroll(collapse);
 
   const byDay = view.sortField === "date";
-  const items = useMemo(
-    () => (byDay ? withDayHeadings(expenses) : expenses),
-    [byDay, expenses],
-  );
+  const markedId = useAtomValue(justSavedAtom);
+  const [items, lengthen] = useListItems(expenses, byDay, markedId);
+  const markedIndex = markedId
+    ? items.findIndex((item) => keyOf(item) === markedId)
+    : -1;
 
   const list = useRef<FlashListRef<ListItem>>(null);
   useLayoutEffect(() => list.current?.scrollToTop(), [view]);
   const summaryHeight = collapse.inset + toolbarHeight;
   const paddingTop = summaryHeight - (collapse.held ? collapse.range : 0);
-  const markedId = useMarkedRow(
-    list,
-    items,
-    () => summaryHeight - collapse.shrunk.get(),
-  );
 
   function renderItem({
     item,
@@ -111,7 +105,7 @@ export function ExpenseList({
         first={!isExpense(items[index - 1])}
         last={!isExpense(items[index + 1])}
         note={noteExcerpt(item, view.filter.text)}
-        marked={item.id === markedId}
+        marked={index === markedIndex}
         hasOtherEvents={hasOtherEvents}
         onAction={act}
       />
@@ -127,6 +121,8 @@ export function ExpenseList({
         keyExtractor={keyOf}
         getItemType={kindOf}
         onScroll={onScroll}
+        onEndReached={lengthen}
+        onEndReachedThreshold={4}
         drawDistance={DRAW_DISTANCE}
         overrideProps={{ initialDrawBatchSize: FIRST_SCREENFUL }}
         onScrollBeginDrag={Keyboard.dismiss}
@@ -136,6 +132,14 @@ export function ExpenseList({
         contentContainerStyle={{ ...useListPadding(), paddingTop }}
         maintainVisibleContentPosition={{ disabled: true }}
       />
+      {markedIndex >= 0 && (
+        <RowFinder
+          key={markedId}
+          list={list}
+          index={markedIndex}
+          coveredHeight={() => summaryHeight - collapse.shrunk.get()}
+        />
+      )}
       {sheet}
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { TextInput } from "react-native";
 import { useFieldStyles, useInputBox } from "@/components/fields/field";
 import { IconButton } from "@/components/ui/button";
@@ -13,18 +13,6 @@ type Props = { text: string; onChange(text: string): void; onClose(): void };
 export function SearchField({ text, onChange, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { inputProps } = useInputBox("Search name or note", undefined);
-  // Its own copy, since the filter's text arrives a moment later and would move the caret.
-  const [typed, setTyped] = useState(text);
-  const [lastText, setLastText] = useState(text);
-  if (text !== lastText) {
-    setLastText(text);
-    setTyped(text);
-  }
-
-  function change(next: string): void {
-    setTyped(next);
-    onChange(next);
-  }
 
   return (
     <HStack gap="xs" style={styles.box}>
@@ -36,8 +24,8 @@ export function SearchField({ text, onChange, onClose }: Props): ReactNode {
         autoCorrect={false}
         enterKeyHint="search"
         placeholder="Name or note"
-        value={typed}
-        onChangeText={change}
+        value={text}
+        onChangeText={onChange}
         style={[useFieldStyles().text, styles.input]}
       />
       <IconButton bare icon="x" label="Close search" onPress={onClose} />

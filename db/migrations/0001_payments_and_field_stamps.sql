@@ -26,4 +26,6 @@ ALTER TABLE `events` ADD `stamps` text;--> statement-breakpoint
 ALTER TABLE `expenses` ADD `kind` text DEFAULT 'expense' NOT NULL CONSTRAINT "expense_kind" CHECK(`kind` IN ('expense', 'refund'));--> statement-breakpoint
 ALTER TABLE `expenses` ADD `paidMinor` integer CONSTRAINT "expense_paid" CHECK(`paidMinor` IS NULL OR typeof(`paidMinor`) = 'integer' AND `paidMinor` BETWEEN 0 AND 9999999999);--> statement-breakpoint
 ALTER TABLE `expenses` ADD `dueDate` text;--> statement-breakpoint
-ALTER TABLE `expenses` ADD `stamps` text;
+ALTER TABLE `expenses` ADD `stamps` text;--> statement-breakpoint
+CREATE INDEX `expenses_by_day` ON `expenses` (`eventId`,`date`,`kind`,`amountMinor`,`updatedAt`);--> statement-breakpoint
+CREATE INDEX `expenses_unpaid` ON `expenses` (`eventId`,`dueDate`,`kind`,`amountMinor`,`paidMinor`) WHERE paidMinor < amountMinor;

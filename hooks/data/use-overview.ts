@@ -25,10 +25,6 @@ export function useCategories(): Category[] {
   return useOverview(({ categories }) => categories);
 }
 
-export function useCategoryUse(): Overview["categoryUse"] {
-  return useOverview(({ categoryUse }) => categoryUse);
-}
-
 export function useLabelOf(): LabelOf {
   const categories = useCategories();
   return useMemo(() => labelsFrom(categories), [categories]);

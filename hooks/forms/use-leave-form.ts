@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
+import { notifyScreens } from "@/state/notify";
 import { useGoBack } from "../app/use-go-back";
 
 export type LeaveForm = {
@@ -35,6 +36,7 @@ export function useLeaveForm({
     leave(navigate = goBack) {
       onPurpose.current = true;
       navigate();
+      notifyScreens();
     },
     interrupted: held && {
       stay: () => setHeld(null),

@@ -16,11 +16,13 @@ export function containing(
 ): (expense: Pick<Expense, "name" | "note">) => boolean {
   const patterns = patternsFor(typed);
   if (patterns.length === 0) return () => true;
-  return (expense) => {
-    const name = foldForSearch(expense.name);
-    const note = expense.note === null ? "" : foldForSearch(expense.note);
-    return patterns.every((word) => word.test(name) || word.test(note));
-  };
+
+  const has = (text: string, word: RegExp): boolean =>
+    word.test(foldForSearch(text));
+  return ({ name, note }) =>
+    patterns.every(
+      (word) => has(name, word) || (note !== null && has(note, word)),
+    );
 }
 
 /** The note, from just before the first word that only the note has. */

@@ -18,6 +18,7 @@ async function open(bytes?) {
       openStatements.add(statement);
       return statement;
     },
+    execAsync: (sql) => connection.exec(sql),
     isInTransactionAsync: connection.inTransaction,
     serializeAsync: connection.serialize,
     closeAsync: connection.close,

@@ -80,7 +80,7 @@ it("gives the same order after changes as a fresh sort does", () => {
         remove: { expenses: expenses.slice(-1).map(({ id }) => id) },
         put: { expenses: changed.slice(0, 5) },
       };
-      expect(listAfter(EVENT_ID, list, changes, "en-US").expenses).toEqual(
+      expect(listAfter(EVENT_ID, list, changes, "en-US").list.expenses).toEqual(
         sortExpenses(changed, sort, "en-US"),
       );
     }),
