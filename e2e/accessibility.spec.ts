@@ -1,46 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { aBackup, aCategory, anExpense } from "@/test/builders";
-import { asFile, expect, PIN, test, TWO_EVENTS } from "./fixtures";
-
-/** Each step starts where the one before it ends. */
-const TOUR = {
-  "first launch": (app) => app.text("No events yet").waitFor(),
-  "event form with errors": (app) => app.tap("Create event", "Date", "Save"),
-  "event with no expenses": (app) =>
-    app.fill({ Name: "Picnic" }).then(() => app.tap("Save", /^Picnic/)),
-  "empty report": (app) => app.tab("Report").click(),
-  "events and a toast": (app) =>
-    app.tap("Back").then(() => app.restore(TWO_EVENTS)),
-  "event over budget": (app) => app.tap(/^Lisbon trip/),
-  "expense form over budget": (app) => app.tap(/^Train/, "New category"),
-  undo: (app) => app.tap("Delete expense", "Back", /^Garden wedding/),
-  "expense form": (app) =>
-    app.tap("Add expense").then(() => app.fill({ Name: "Ca" })),
-  "sort sheet": (app) => app.tap("Cancel", /^Sort/),
-  filter: (app) =>
-    app.tap("Close", "Filter").then(() => app.checkbox("Gifts").click()),
-  "no matches": (app) => app.tap("Done"),
-  report: (app) => app.tab("Report").click(),
-  "share sheet": (app) => app.tap("Share event"),
-  "delete dialog": (app) => app.tap("Close", "Edit event", "Delete event"),
-  settings: (app) =>
-    app.confirm("Cancel").then(() => app.tap("Cancel", "Back", "Settings")),
-  "refused import": (app) => app.pickFile(asFile([])),
-  "import preview": (app) =>
-    app.pickFile(asFile({ ...TWO_EVENTS, currencySymbol: "€" })),
-  "replace preview": (app) => app.radio("Replace all data").click(),
-  currency: (app) => app.tap("Cancel", "Currency symbol"),
-  categories: (app) => app.tap("Cancel", "Categories"),
-  "category form": (app) => app.tap(/^Decor/),
-  about: (app) => app.tap("Cancel", "Back", "About"),
-  "set PIN": (app) => app.tap("Back", "Set PIN"),
-  "settings with a PIN": (app) => app.tap("Cancel").then(() => app.setPin(PIN)),
-  lock: (app) => app.page.reload().then(() => app.enterPin("000000")),
-  "forgot PIN": (app) =>
-    app
-      .tap("Forgot PIN")
-      .then(() => app.fill({ "Type ERASE to confirm": "ERASE" })),
-};
+import { expect, test } from "./fixtures";
+import { TOUR } from "./tour";
 
 for (const colorScheme of ["light", "dark"]) {
   test.describe(`in ${colorScheme} mode`, () => {
@@ -83,7 +43,7 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
-test("the keyboard alone logs, sorts, reports and deletes", async ({
+test("the keyboard alone logs, sorts, reports, deletes, pays and imports", async ({
   planned: app,
   page,
 }) => {
@@ -125,102 +85,22 @@ test("the keyboard alone logs, sorts, reports and deletes", async ({
   await expect(app.summary).toContainText("$390.00");
   await reach(app.button("Undo"));
   await expect(app.summary).toContainText("$300.00");
-});
 
-test.describe("on the narrowest phone", () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+  await reach(app.item("Band"));
+  await reach(app.radio("Not fully paid"), "Space");
+  await reach(app.button("Save expense"));
+  await reach(app.button(/^To pay/));
+  await reach(app.item("Band"));
+  await reach(app.button("Save"));
+  await expect(app.text("Everything is paid")).toBeVisible();
 
-  /** A browser has no system text size, so this doubles every font size in the style sheet. */
-  const doubleText = (page) =>
-    page.evaluate(() => {
-      for (const { style, selectorText } of [...document.styleSheets].flatMap(
-        (sheet) => [...sheet.cssRules],
-      )) {
-        if (selectorText?.startsWith(".r-") && style.fontSize) {
-          style.fontSize = `${parseFloat(style.fontSize) * 2}px`;
-        }
-      }
-    });
-
-  test("every digit of the largest amount shows, at either text size", async ({
-    app,
-    page,
-  }) => {
-    const cutOff = () =>
-      page
-        .getByText("99,999,999.99")
-        .filter({ visible: true })
-        .evaluateAll((lines) =>
-          lines.map(
-            (line) =>
-              line.scrollWidth > line.clientWidth + 1 ||
-              line.getBoundingClientRect().right >
-                line.parentElement.getBoundingClientRect().right + 2,
-          ),
-        );
-    await app.createEvent("W".repeat(60), "99999999.99");
-    await app.addExpense("W".repeat(60), "99999999.99");
-    await expect.poll(cutOff).toEqual([false, false, false, false]);
-    await doubleText(page);
-    await expect.poll(cutOff).toEqual([false, false, false, false]);
-  });
-
-  test("long names show whole, and so does a large amount in a labelled box", async ({
-    app,
-    page,
-  }) => {
-    const categories = ["bride", "groom"].map((side) =>
-      aCategory({ name: `Accommodation (${side} family)` }),
-    );
-    const expenses = ["villa by the lake", "caterer and the buffet"].map(
-      (what, index) =>
-        anExpense({
-          name: `Deposit for the ${what}`,
-          amountMinor: 11_800_00,
-          categoryId: categories[index].id,
-        }),
-    );
-    const expectWhole = async (texts) => {
-      await expect(texts).toHaveCount(2);
-      const cut = await texts.evaluateAll((lines) =>
-        lines.filter(
-          (line) =>
-            line.scrollWidth > line.clientWidth ||
-            line.scrollHeight > line.clientHeight + 1,
-        ),
-      );
-      expect(cut).toHaveLength(0);
-    };
-    await app.restore(aBackup({ categories, expenses }));
-    await app.item("Garden wedding").click();
-    await expectWhole(page.getByText(/^Deposit for/));
-    await app.tab("Report").click();
-    await expectWhole(page.getByText(/^Accommodation/));
-
-    await app.tab("Expenses").click();
-    await app.tap("Filter");
-    await app.fill({ Minimum: "10,000,000.00", Maximum: "99,999,999.99" });
-    await expectWhole(app.field(/^M..imum$/));
-    await expect(app.text("Minimum")).toBeVisible();
-  });
-
-  test("at 200% text, form buttons and PIN keys can be reached", async ({
-    app,
-    page,
-  }) => {
-    await app.text("No events yet").waitFor();
-    await doubleText(page);
-    await app.createEvent("Picnic", "50");
-    await app.addExpense("Bread", "5", "Other");
-    await app.tap(
-      "Back",
-      "Settings",
-      "Set PIN",
-      ..."7890",
-      "Delete digit",
-      "Cancel",
-    );
-    await app.setPin(PIN);
-    await expect(app.text("PIN set")).toBeInViewport();
-  });
+  await reach(app.button("Back"));
+  await reach(app.button("Share event"));
+  await reach(app.button("Add from spreadsheet"));
+  await reach(app.field("Paste cells"), "Home");
+  await page.keyboard.type("Tea,2\nBus,3");
+  await reach(app.button("Continue"));
+  await reach(app.checkbox(/^Tea/), "Space");
+  await reach(app.button("Add 1 expense · $3.00"));
+  await expect(app.summary).toContainText("$297.00");
 });

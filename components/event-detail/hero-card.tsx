@@ -26,6 +26,7 @@ export function HeroCard({ compact }: { compact: boolean }): ReactNode {
   const staying = useAnimatedStyle(() => ({
     transform: [{ translateY: shrunk.get() }],
   }));
+
   const fading = useAnimatedStyle(
     () => ({ opacity: withTiming(compact ? 0 : 1, { duration: 120 }) }),
     [compact],

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge, BADGE_ROOM } from "@/components/ui/badge";
 import { Figure } from "@/components/ui/figure";
+import { FittedText } from "@/components/ui/fitted-text";
 import { HStack, layout, VStack } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
@@ -60,15 +61,18 @@ export function HeroFigures({ event, look }: HeroProps): ReactNode {
   const balance = balanceOf(event);
   const overdue = overdueLabel(event, useToday());
   const hasBudget = balance.standing !== "no-budget";
+  // Large text keeps to these widths, so that a small phone still shows rows underneath.
+  const room = useRoom();
+  const label = { tone: look.ink, room: room / 3, lines: 1 };
   const stats = { "Total spent": event.spentMinor, Budget: event.budgetMinor };
 
   return (
     <View style={[styles.figures, short && styles.tight]}>
       <View accessible>
         <HStack spread wrap>
-          <Text type="caption" tone={look.ink}>
+          <FittedText type="caption" {...label}>
             {HEADLINE_LABELS[balance.standing]}
-          </Text>
+          </FittedText>
           <HStack gap="xs">
             {overdue && <Badge label={overdue} ground="card" ink="danger" />}
             <UsedBadge event={event} look={look} />
@@ -77,7 +81,7 @@ export function HeroFigures({ event, look }: HeroProps): ReactNode {
         <Figure
           type={short ? "cardFigure" : "heroFigure"}
           tone={look.emphasis}
-          room={useRoom()}
+          room={room}
           lines={1}
         >
           {hasBudget
@@ -95,12 +99,16 @@ export function HeroFigures({ event, look }: HeroProps): ReactNode {
             track={look.track}
           />
           <HStack wrap gap="md" style={styles.stats}>
-            {Object.entries(stats).map(([label, minor]) => (
-              <VStack key={label} accessible gap="hair" style={styles.stat}>
-                <Text type="caption" tone={look.ink}>
-                  {label}
-                </Text>
-                <Figure type="header" tone={look.ink}>
+            {Object.entries(stats).map(([name, minor]) => (
+              <VStack key={name} accessible gap="hair" style={styles.stat}>
+                <FittedText type="caption" {...label}>
+                  {name}
+                </FittedText>
+                <Figure
+                  type="header"
+                  tone={look.ink}
+                  room={(room - SPACE.md) / 2}
+                >
                   {money.format(minor)}
                 </Figure>
               </VStack>

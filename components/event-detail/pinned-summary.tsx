@@ -7,7 +7,7 @@ import { SPACE } from "@/components/ui/tokens";
 import { useOpenEvent } from "./event-context";
 import { HeroCard } from "./hero-card";
 import { TabBar } from "./tab-bar";
-import { useRising } from "./use-collapse";
+import { COMPACT_HEIGHT, useRising } from "./use-collapse";
 
 export function PinnedSummary(): ReactNode {
   const { collapse } = useOpenEvent();
@@ -17,7 +17,7 @@ export function PinnedSummary(): ReactNode {
   const [compact, setCompact] = useState(false);
 
   useAnimatedReaction(
-    () => shrunk.get() > range * 0.7,
+    () => range - shrunk.get() < COMPACT_HEIGHT / 2,
     (now, before) => {
       if (now !== before) scheduleOnRN(setCompact, now);
     },

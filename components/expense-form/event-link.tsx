@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { EventChooser } from "@/components/events/event-chooser";
+import { useTitleRoom } from "@/components/screen/modal-screen";
 import { FittedText } from "@/components/ui/fitted-text";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
@@ -23,7 +24,13 @@ export function EventLink({ event, from, onChange }: Props): ReactNode {
         onPress={() => setChoosing(true)}
         style={styles.link}
       >
-        <FittedText type="caption" tone="accent" lines={2} centred>
+        <FittedText
+          type="caption"
+          tone="accent"
+          room={useTitleRoom() - SPACE.gutter}
+          lines={1}
+          centred
+        >
           {event.name}
         </FittedText>
         <Icon name="chevron-down" size={14} tone="accent" />

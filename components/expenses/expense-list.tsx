@@ -137,7 +137,7 @@ export function ExpenseList({
           key={markedId}
           list={list}
           index={markedIndex}
-          coveredHeight={() => summaryHeight - collapse.shrunk.get()}
+          summaryHeight={summaryHeight}
         />
       )}
       {sheet}

@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type RefObject,
 } from "react";
+import { useOpenEvent } from "@/components/event-detail/event-context";
 import type { ListItem } from "@/libs/view/day-groups";
 import { justSavedAtom } from "@/state/just-saved";
 
@@ -15,32 +16,33 @@ const MARK_MS = 1_600;
 type Props = {
   list: RefObject<FlashListRef<ListItem> | null>;
   index: number;
-  /** How much of the list's top the summary lies over. */
-  coveredHeight(): number;
+  /** Of all that lies over the list's top while the summary is open. */
+  summaryHeight: number;
 };
 
 /** Once its form has closed, brings the row that was just saved into view, and a moment later ends its mark. */
-export function RowFinder({ list, index, coveredHeight }: Props): ReactNode {
+export function RowFinder({ list, index, summaryHeight }: Props): ReactNode {
+  const { shrunk, range } = useOpenEvent().collapse;
   const setJustSaved = useSetAtom(justSavedAtom);
   const focused = useIsFocused();
 
-  const reveal = useEffectEvent(() => {
-    const row = list.current?.getLayout(index);
-    if (!list.current || !row) return;
+  const reveal = useEffectEvent(async () => {
+    const rows = list.current;
+    const row = rows?.getLayout(index);
+    if (!rows || !row) return;
     const top =
-      row.y +
-      list.current.getFirstItemOffset() -
-      list.current.getAbsoluteLastScrollOffset();
+      row.y + rows.getFirstItemOffset() - rows.getAbsoluteLastScrollOffset();
     if (
-      top < coveredHeight() ||
-      top + row.height > list.current.getWindowSize().height
-    ) {
-      void list.current.scrollToIndex({
-        index,
-        viewPosition: 0.7,
-        animated: false,
-      });
-    }
+      top >= summaryHeight - shrunk.get() &&
+      top + row.height <= rows.getWindowSize().height
+    )
+      return;
+
+    await rows.scrollToIndex({ index, viewPosition: 0.7, animated: false });
+    // A summary that is left half closed would hide the new balance.
+    const offset = rows.getAbsoluteLastScrollOffset();
+    if (offset > 0 && offset < range)
+      list.current?.scrollToOffset({ offset: range, animated: false });
   });
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useStore } from "jotai";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -11,7 +12,7 @@ import { IconButton } from "@/components/ui/button";
 import { Figure } from "@/components/ui/figure";
 import { FittedText } from "@/components/ui/fitted-text";
 import { HStack, layout, VStack } from "@/components/ui/layout";
-import { useScreenChange } from "@/components/ui/tap-shield";
+import { noteTap, useScreenChange } from "@/components/ui/tap-shield";
 import { themed } from "@/components/ui/theme";
 import { RADIUS, SPACE } from "@/components/ui/tokens";
 import { ModalPanel } from "./modal-panel";
@@ -30,6 +31,7 @@ function Overlay({
   const { top, bottom } = useSafeAreaInsets();
   const isSheet = kind === "sheet";
 
+  const store = useStore();
   useScreenChange();
 
   // Not an entering animation, which in a browser starts hidden and so cannot take the focus.
@@ -48,7 +50,10 @@ function Overlay({
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={({ nativeEvent }) => {
+              noteTap(store, "scrim", nativeEvent);
+              onClose();
+            }}
           />
           <View
             style={[

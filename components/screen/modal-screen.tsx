@@ -11,6 +11,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { themed } from "@/components/ui/theme";
 import { SPACE } from "@/components/ui/tokens";
 import { useHeight } from "@/components/ui/use-height";
+import { useViewport } from "@/components/ui/viewport";
 import type { Explanation } from "@/libs/errors";
 import { ScreenFrame } from "./screen-frame";
 
@@ -66,7 +67,8 @@ export function ModalScreen({
                 <FittedText
                   role="heading"
                   type="header"
-                  room={TITLE_ROOM}
+                  room={useTitleRoom()}
+                  lines={1}
                   centred
                 >
                   {title}
@@ -102,7 +104,10 @@ export function ModalScreen({
 }
 
 const SIDE = 56;
-const TITLE_ROOM = 120;
+/** The width between the header's two buttons. */
+export function useTitleRoom(): number {
+  return useViewport().width - (SPACE.gutter + SIDE + SPACE.lg) * 2;
+}
 
 const useStyles = themed(({ card }) => ({
   header: {

@@ -5,7 +5,8 @@ import { ToastHost } from "@/components/overlays/toast-host";
 import { IconButton } from "@/components/ui/button";
 import { FittedText } from "@/components/ui/fitted-text";
 import { HStack, layout, VStack } from "@/components/ui/layout";
-import { FAB_CLEARANCE, SIZE, SPACE } from "@/components/ui/tokens";
+import { widthInEms } from "@/components/ui/text-width";
+import { FAB_CLEARANCE, SIZE, SPACE, TYPE } from "@/components/ui/tokens";
 import { useViewport } from "@/components/ui/viewport";
 import { useGoBack } from "@/hooks/app/use-go-back";
 import { ScreenFrame } from "./screen-frame";
@@ -49,6 +50,8 @@ export function ScreenHeader({
   const buttons = 1 + Children.toArray(children).length;
   const room = width - SPACE.gutter * 2 - (SIZE.touch + SPACE.sm) * buttons;
 
+  const isLong = widthInEms(title) * TYPE.chip.fontSize > room;
+
   return (
     <HStack style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={useGoBack()} />
@@ -57,12 +60,12 @@ export function ScreenHeader({
           role="heading"
           type={narrow ? "strong" : "header"}
           room={room}
-          lines={2}
+          lines={isLong ? 2 : 1}
         >
           {title}
         </FittedText>
         {subtitle !== "" && (
-          <FittedText type="small" tone="muted" room={room} lines={2}>
+          <FittedText type="small" tone="muted" room={room} lines={1}>
             {subtitle}
           </FittedText>
         )}

@@ -32,7 +32,7 @@ import {
   type SheetPreview,
 } from "@/libs/spreadsheet/preview";
 import { counted, dotted } from "@/libs/text/words";
-import type { SheetSource } from "@/state/staged-sheet";
+import { stagedSheetAtom, type SheetSource } from "@/state/staged-sheet";
 import { ColumnFields } from "./column-fields";
 import { FormatFields } from "./format-fields";
 import { SheetRowView } from "./sheet-row";
@@ -118,6 +118,8 @@ export function SheetReview({
       onProgress,
     );
     leave();
+    // Here too, since the lock may have closed the screen during the write.
+    store.set(stagedSheetAtom, null);
     reportImport(store, {
       message: `Added ${counted(chosen.length, "expense")}`,
       undo,

@@ -12,7 +12,7 @@ import { useViewport } from "./viewport";
 
 export const LEAST_TEXT_SIZE = 12;
 /** Text with this much room to grow is left to the system, whose scaling is not linear. */
-const SAFE_MARGIN = 2;
+const SAFE_MARGIN = 1.2;
 
 type Fit = { allowFontScaling: boolean; style?: TextStyle };
 

@@ -51,7 +51,7 @@ const dark: Palette = {
   dangerTint: "#3A1212",
   dangerWash: "#572120",
   refund: "#5FD38D",
-  toast: "#36363B",
+  toast: "#424249",
   scrim: "#000000A6",
 };
 
