@@ -33,7 +33,9 @@ export function Root({ services }: { services: Services }): ReactNode {
 
   // The screens' code loads while the storage opens, which happens on another thread.
   useEffect(() => {
-    const timer = setTimeout(() => screens.keys().forEach(screens));
+    const timer = setTimeout(() => {
+      for (const path of screens.keys()) screens(path);
+    });
     return () => clearTimeout(timer);
   }, []);
 

@@ -72,7 +72,6 @@ export const SAMPLE_EVENTS: SampleEvent[] = [
       [1, "Coffee", 480_00, "Food & Drink"],
       [2, "Coffee", 480_00, "Food & Drink"],
       [3, "Tea bowls", 22_960_00, "Gifts"],
-
       [6, "Hotel in Tokyo", 84_000_00, "Hotels"],
       [30, "Rail pass", 50_000_00, "Transport"],
     ],

@@ -46,7 +46,10 @@ for (const gap of [80, 250]) {
     );
     await app.swipe("Item 1");
     await doubleTap(app, app.button("Undo"), gap, () =>
-      app.item("Item 1").waitFor(),
+      expect(async () => {
+        await app.page.clock.runFor(0);
+        expect(await app.item("Item 1").isVisible()).toBe(true);
+      }).toPass(),
     );
     await doubleTap(app, app.button("Share event"), gap, () =>
       app.dialog.waitFor({ state: "attached" }),

@@ -25,11 +25,12 @@ function patchCache(
     queryKey: EXPENSE_LISTS,
   })) {
     const eventId = String(key.at(-1));
-    if (list)
+    if (list) {
       patches.set(
         eventId,
         listAfter(eventId, list, changes, sources.locale.tag),
       );
+    }
     cache.setQueryData(key, patches.get(eventId)?.list);
   }
 

@@ -24,6 +24,7 @@ export const stagedSheetAtom = atom<StagedSheet | null>(null);
 
 export function pruneSheet(store: Store, changes: Changes): void {
   const staged = store.get(stagedSheetAtom);
-  if (staged && removes(changes, "events", staged.eventId))
+  if (staged && removes(changes, "events", staged.eventId)) {
     store.set(stagedSheetAtom, null);
+  }
 }

@@ -43,8 +43,9 @@ export function useBackupTask(): BackupTask {
 
   const importFile = (): void =>
     run(async () => {
-      if ((await stage()) && navigation.isFocused())
+      if ((await stage()) && navigation.isFocused()) {
         router.navigate(routes.import);
+      }
     });
 
   return { ...task, clearFailure, run, importFile };

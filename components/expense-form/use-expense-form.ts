@@ -87,8 +87,9 @@ export function useExpenseForm(
     fields: ExpenseFields,
     categories: Category[],
   ): Promise<Expense> {
-    if (expense && to.id !== home.id)
+    if (expense && to.id !== home.id) {
       return writes.move(expense, to, fields, categories);
+    }
     const saved = expense
       ? edited(expense, fields, clock.now())
       : { id: blankId, eventId: to.id, ...fields, ...newHistory(clock.now()) };
@@ -99,8 +100,9 @@ export function useExpenseForm(
   async function save(input: ExpenseFormFields): Promise<Expense> {
     const to = eventOf(input);
     const saved = await write(to, ...resolve(input));
-    if (!expense && to.id !== home.id)
+    if (!expense && to.id !== home.id) {
       showToast(`Added ${quoted(saved.name)} to ${isolated(to.name)}`);
+    }
     return saved;
   }
 

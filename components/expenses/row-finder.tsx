@@ -35,14 +35,16 @@ export function RowFinder({ list, index, summaryHeight }: Props): ReactNode {
     if (
       top >= summaryHeight - shrunk.get() &&
       top + row.height <= rows.getWindowSize().height
-    )
+    ) {
       return;
+    }
 
     await rows.scrollToIndex({ index, viewPosition: 0.7, animated: false });
     // A summary that is left half closed would hide the new balance.
     const offset = rows.getAbsoluteLastScrollOffset();
-    if (offset > 0 && offset < range)
+    if (offset > 0 && offset < range) {
       list.current?.scrollToOffset({ offset: range, animated: false });
+    }
   });
 
   useEffect(() => {

@@ -42,8 +42,9 @@ export function useRowMenu(event: BudgetEvent): RowMenu {
     setOpen(
       action === "menu" || action === "move" ? { expense, step: action } : null,
     );
-    if (action === "pay")
+    if (action === "pay") {
       router.navigate(routes.payment(expense.eventId, expense.id));
+    }
     if (action === "logAgain") return attempt(writes.logAgain(expense));
     return action === "delete" ? attempt(writes.remove(expense)) : true;
   };

@@ -28,8 +28,9 @@ export function useRecordPayment(
         const current = byId(await repository.expensesOf(expense.eventId)).get(
           expense.id,
         );
-        if (current)
+        if (current) {
           await commit(unediting(expense, paid, current, clock.now()));
+        }
       },
     });
   };

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { FittedText } from "./fitted-text";
 import { HStack, layout, VStack } from "./layout";
-import { Text } from "./text";
 import { widthInEms } from "./text-width";
 import { SPACE, TYPE, type Tone, type TypeRole } from "./tokens";
 import { useViewport } from "./viewport";
@@ -37,9 +37,9 @@ export function NameAndAmount({
   return (
     <HStack wrap style={styles.both}>
       <VStack gap="hair" style={[layout.grow, { flexBasis }]}>
-        <Text type={type} tone={tone}>
+        <FittedText type={type} tone={tone}>
           {name}
-        </Text>
+        </FittedText>
         {detail}
       </VStack>
       {children}

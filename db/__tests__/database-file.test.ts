@@ -118,7 +118,8 @@ describe("refusals", () => {
   });
 
   it("a file with a page overwritten", async () => {
-    expect(await refusalOf(exported.fill(0xff, -8192))).toMatch(
+    const pageSize = Buffer.from(exported).readUInt16BE(16);
+    expect(await refusalOf(exported.fill(0xff, -pageSize))).toMatch(
       "Backup is damaged",
     );
   });

@@ -29,8 +29,9 @@ export function useStagedSheet({
   const staged = useAtomValue(stagedSheetAtom);
 
   useEffect(() => {
-    if (store.get(stagedSheetAtom)?.eventId !== eventId)
+    if (store.get(stagedSheetAtom)?.eventId !== eventId) {
       store.set(stagedSheetAtom, { eventId, ...NOTHING });
+    }
     return () => {
       if (!store.get(lockedAtom)) store.set(stagedSheetAtom, null);
     };

@@ -30,8 +30,9 @@ export function differencesOf(
 ): Map<string, Difference[]> {
   const byEvent = new Map<string, Difference[]>();
   function note(eventId: string, difference: Difference): void {
-    if (!byEvent.get(eventId)?.push(difference))
+    if (!byEvent.get(eventId)?.push(difference)) {
       byEvent.set(eventId, [difference]);
+    }
   }
 
   const myEvents = byId(device.events);

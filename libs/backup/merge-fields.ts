@@ -28,8 +28,9 @@ export function mergeFields<T extends BudgetEvent | Expense>(
   // Nearly every record of a large file ends here.
   const unedited =
     !mine.stamps && !theirs.stamps && mine.updatedAt === theirs.updatedAt;
-  if (unedited && fields.every((field) => mine[field] === theirs[field]))
+  if (unedited && fields.every((field) => mine[field] === theirs[field])) {
     return mine;
+  }
 
   const stamps = fieldStampsOf(mine);
   const theirStamps = fieldStampsOf(theirs);

@@ -118,9 +118,9 @@ export function mergeRecords(
     const merged = mine
       ? mergeFields(mine, theirs, schemaVersion, winsTie)
       : theirs;
-    if (deletion && deletes(deletion, theirs))
+    if (deletion && deletes(deletion, theirs)) {
       dispute(theirs, deletion, "device");
-    else if (merged !== mine) expenses.push(merged);
+    } else if (merged !== mine) expenses.push(merged);
   }
 
   for (const deletion of file.deletions.filter(wanted)) {

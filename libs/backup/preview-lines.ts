@@ -25,13 +25,14 @@ export function previewLines(
       for (const difference of folded ? run.slice(0, SHOWN_UNFOLDED) : run) {
         lines.push({ of, type: "difference", difference });
       }
-      if (folded)
+      if (folded) {
         lines.push({
           of,
           type: "fold",
           key,
           hidden: run.length - SHOWN_UNFOLDED,
         });
+      }
     }
   }
   return lines;

@@ -40,8 +40,9 @@ export function eventFormSchema(
       const days =
         fields.date && lastDay ? daysBetween(fields.date, lastDay) + 1 : 1;
       const message = lastDay && lastDayError(fields.date, days);
-      if (message)
+      if (message) {
         context.addIssue({ code: "custom", path: ["lastDay"], message });
+      }
       return { ...fields, days: days > 1 ? days : null };
     });
 }

@@ -42,8 +42,9 @@ export function calculate(typed: string, money: Money): Calculated {
   let term: Fraction = [0n, 1n];
   for (const [sign = "", number = ""] of chunks(parts, 2)) {
     const operand = money.parse(number);
-    if ("fault" in operand)
+    if ("fault" in operand) {
       return operand.fault === "missing" ? alone : operand;
+    }
     if (parts.length === 2) return operand;
 
     const minor = BigInt(operand.minor);
@@ -51,11 +52,12 @@ export function calculate(typed: string, money: Money): Calculated {
     if (operator === "÷" && minor === 0n) return { fault: "division-by-zero" };
     if (operator === "×") term = times(term, [minor, 100n]);
     else if (operator === "÷") term = times(term, [100n, minor]);
-    else
+    else {
       [total, term] = [
         add(total, term),
         [operator === "+" ? minor : -minor, 100n],
       ];
+    }
   }
 
   const [numerator, denominator] = add(total, term);

@@ -74,8 +74,9 @@ export function readAmountCell(
       ? dressed.number.replace(/^(\d*[.,]\d\d)0+$/, "$1")
       : dressed?.number;
   const amount = parseAmount(number ?? "", { symbol: "", groupingMark });
-  if ("fault" in amount)
+  if ("fault" in amount) {
     return unreadable(cell, FAULTS[amount.fault] ?? "is not an amount");
+  }
   return {
     minor: dressed?.negative ? -amount.minor : amount.minor,
     currency: dressed?.currency ?? "",
@@ -84,8 +85,9 @@ export function readAmountCell(
 
 /** Many sheets say only whether a bill is paid. */
 export function readYesOrNo(cell: string): boolean | null {
-  if (/^(y|yes|true|paid|x|✓|✔|✅|ja|oui|s[ií])\ufe0f?$/i.test(cell))
+  if (/^(y|yes|true|paid|x|✓|✔|✅|ja|oui|s[ií])\ufe0f?$/i.test(cell)) {
     return true;
+  }
   return /^(n|no|false|unpaid|not yet|[-–]|nein|non)$/i.test(cell)
     ? false
     : null;

@@ -39,8 +39,9 @@ export function addingSheet(
   now: Date,
 ): Changes {
   const names = newCategoryNames(rows, target.categories);
-  if (names.length > 0)
+  if (names.length > 0) {
     assertCount("categories", target.categories.length + names.length);
+  }
 
   const categories = [...target.categories];
   const neighbours = new Set([

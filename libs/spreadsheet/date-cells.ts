@@ -41,8 +41,9 @@ function partsInWords(text: string): Parts | null {
   const month = MONTHS.findIndex((start) => start.test(words.at(-1) ?? "")) + 1;
   const [day, year] =
     numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers;
-  if (month === 0 || !day || words.length > 2 || numbers.length > 2)
+  if (month === 0 || !day || words.length > 2 || numbers.length > 2) {
     return null;
+  }
   return { year, month: String(month), day };
 }
 
@@ -74,8 +75,9 @@ export function readDateCell(
   order: DateOrder,
   today: Day,
 ): Reading<{ day: Day; yearAssumed?: boolean }> {
-  if (SERIAL.pattern.test(cell))
+  if (SERIAL.pattern.test(cell)) {
     return { day: shiftDay(SERIAL.dayZero, Number(cell)) };
+  }
 
   const parts = partsOf(cell, order);
   const years = parts?.year
@@ -118,8 +120,9 @@ export function dateOrderOf(cells: readonly string[]): {
     const [dayFirst, monthFirst] = bothWays(cell);
     if (dayFirst === monthFirst) continue;
     matters = true;
-    if (!dayFirst || !monthFirst)
+    if (!dayFirst || !monthFirst) {
       proven.add(dayFirst ? "day-first" : "month-first");
+    }
   }
   return { matters, proven: proven.size === 1 ? [...proven][0]! : null };
 }

@@ -175,7 +175,8 @@ export function guessColumns(
   take("name", (column) =>
     isText(column) ? new Set(column.cells).size + column.cells.length : 0,
   );
-  if (!table.headers.some(Boolean))
+  if (!table.headers.some(Boolean)) {
     take("note", (column) => Number(isText(column)));
+  }
   return choice;
 }

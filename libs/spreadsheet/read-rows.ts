@@ -99,8 +99,9 @@ export function readRows(
       return { fault: "Its amount seems to be split over two cells" };
     }
     if (cell("name") === "") return { fault: "No name" };
-    if (!cells.every(isStorable))
+    if (!cells.every(isStorable)) {
       return { fault: "Has a character that cannot be saved" };
+    }
 
     const date = dateCell ? readDate(dateCell) : { day: today };
     if ("fault" in date) return date;

@@ -18,8 +18,9 @@ export function expensesToCsv(
   const columns = Object.values(COLUMNS);
 
   function cellFor(value: string | number | null): string | null {
-    if (typeof value === "number")
+    if (typeof value === "number") {
       return (value / 100).toFixed(2).replace(".", decimalMark);
+    }
     return value && FORMULA_START.test(value) ? `'${value}` : value;
   }
 

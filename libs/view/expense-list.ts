@@ -54,8 +54,9 @@ export function listAfter(
       lost.has(expense.categoryId) ? { ...expense, categoryId: null } : expense,
     );
   }
-  if (added.length > 0)
+  if (added.length > 0) {
     next = insertSorted(next, added, comparatorFor(view, localeTag));
+  }
   return {
     list: next === list.expenses ? list : { view, expenses: next },
     removed,

@@ -25,12 +25,16 @@ export function overviewAfter(
     clear ||
     settings ||
     countRecords(otherPuts) + countRecords(otherRemovals) > 0
-  )
+  ) {
     return null;
+  }
   const deleted = byId(deletions);
   if (!removedIds.every((id) => deleted.has(id))) return null;
-  if (![...written, ...deletions].every(({ eventId }) => patches.has(eventId)))
+  if (
+    ![...written, ...deletions].every(({ eventId }) => patches.has(eventId))
+  ) {
     return null;
+  }
 
   const events: EventSummary[] = [];
   for (const event of overview.events) {

@@ -66,9 +66,10 @@ it("does not count an untouched Save as an edit", async () => {
 });
 
 it("keeps the input when the disk is full, and saves it once there is room", async () => {
+  // Nine such notes fill a page, so that the next needs a new one.
   const note = "礼".repeat(500);
   const install = await openWedding(
-    Array.from({ length: 4 }, () => anExpense({ note })),
+    Array.from({ length: 9 }, () => anExpense({ note })),
   );
   await install.fillDisk();
   await tap("Add expense");
@@ -79,7 +80,7 @@ it("keeps the input when the disk is full, and saves it once there is room", asy
 
   await install.freeDisk();
   await tap("Save", "Back");
-  await expectText("$780.00 remaining");
+  await expectText("$630.00 remaining");
 });
 
 it("asks before the system's Back discards typed text", async () => {

@@ -103,13 +103,14 @@ async function play(history, skews) {
       const name = from(fieldsOf(before), field);
       const after = edited(before, { [name]: VALUES[name](value) }, now);
       await repository.write({ put: { [kind]: [after] } });
-      if (after !== before)
+      if (after !== before) {
         edits.push({
           key: after.id,
           field: name,
           value: after[name],
           at: after.updatedAt,
         });
+      }
     } else if (step === "budget") {
       const budget = aBudget(from(CATEGORIES, field), {
         eventId: from(EVENTS).id,

@@ -62,8 +62,9 @@ it("gives each new category a colour unlike the others in its event", () => {
       new Set(inEvent.map(keyOf)),
       NOW,
     );
-    for (const { colour } of inEvent)
+    for (const { colour } of inEvent) {
       expect(colourDistance(added.colour, colour)).toBeGreaterThan(100);
+    }
     categories.push(added);
     inEvent.push(added);
   }
