@@ -32,6 +32,7 @@ const TODAY = {
     deletions,
     categoryBudgets: [],
   }),
+  "version-2": listsOf,
 };
 
 // Each release's exports are kept here as it wrote them, and must always open whole.

@@ -4,7 +4,7 @@ import { AmountInput } from "@/components/fields/amount-input";
 import { Field, TextField, useFieldStyles } from "@/components/fields/field";
 import { FieldRow } from "@/components/fields/field-row";
 import { Revealed } from "@/components/fields/revealed";
-import { SymbolChips } from "@/components/fields/symbol-chips";
+import { SYMBOL_INPUT, SymbolChips } from "@/components/fields/symbol-chips";
 import { Icon } from "@/components/ui/icon";
 import { HStack, VStack } from "@/components/ui/layout";
 import { Tappable } from "@/components/ui/tappable";
@@ -68,9 +68,7 @@ export function BudgetFields({
             <SymbolChips value={typed} onChange={choose} />
             <TextField
               label="Symbol"
-              placeholder="Up to 3 characters"
-              autoCapitalize="none"
-              autoCorrect={false}
+              {...SYMBOL_INPUT}
               {...form.field("currencySymbol")}
             />
             <Text type="caption" tone="muted">

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { TextInputProps } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { HStack } from "@/components/ui/layout";
 import { useServices } from "@/hooks/app/use-services";
@@ -7,6 +8,13 @@ import { COMMON_SYMBOLS } from "@/libs/money/currencies";
 import { currencySymbolSchema } from "@/libs/values";
 
 const RECENT_EVENTS = 10;
+
+/** For the field beside the chips, in which any other symbol is typed. */
+export const SYMBOL_INPUT: TextInputProps = {
+  placeholder: "Up to 3 characters",
+  autoCapitalize: "none",
+  autoCorrect: false,
+};
 
 /** The phone's own symbol, those in use and the common ones, each a tap away. */
 export function SymbolChips({

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Field, TextField } from "@/components/fields/field";
-import { SymbolChips } from "@/components/fields/symbol-chips";
+import { SYMBOL_INPUT, SymbolChips } from "@/components/fields/symbol-chips";
 import { FormScreen } from "@/components/screen/form-screen";
 import { Figure } from "@/components/ui/figure";
 import { layout, VStack } from "@/components/ui/layout";
@@ -68,9 +68,7 @@ export function CurrencyForm(): ReactNode {
       </VStack>
       <TextField
         label="Currency symbol"
-        placeholder="Up to 3 characters"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...SYMBOL_INPUT}
         {...form.field("currencySymbol")}
       />
       <Field label="Common symbols">
