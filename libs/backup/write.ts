@@ -36,21 +36,29 @@ export async function backupToJson(
     ...(scope === "event" && { scope }),
   };
   const members = Object.entries(header).map(
-    ([key, value]) => `"${key}": ${JSON.stringify(value)}`,
+    ([key, value]) => `\n  "${key}": ${JSON.stringify(value)}`,
   );
+  // Joined once, since each join makes another copy of what may be 100 MB.
+  const parts = ["{", members.join(",")];
 
   const advance = trackProgress(countRecords(backup), onProgress);
   for (const kind of RECORD_KINDS) {
     assertCount(kind, backup[kind].length);
-    const batches: string[] = [];
-    for (const batch of chunks<unknown>(backup[kind], BATCH_SIZE)) {
-      if (batches.length > 0) await letScreenDraw();
-      batches.push(
+    parts.push(`,\n  "${kind}": [`);
+    for (const [index, batch] of chunks<unknown>(
+      backup[kind],
+      BATCH_SIZE,
+    ).entries()) {
+      if (index > 0) {
+        parts.push(",");
+        await letScreenDraw();
+      }
+      parts.push(
         batch.map((record) => `\n    ${JSON.stringify(record)}`).join(","),
       );
       advance(batch.length);
     }
-    members.push(`"${kind}": [${batches.join(",")}\n  ]`);
+    parts.push("\n  ]");
   }
-  return `{\n  ${members.join(",\n  ")}\n}\n`;
+  return [...parts, "\n}\n"].join("");
 }
