@@ -12,13 +12,12 @@ const PICTURES = {
     async "new-expense"(app) {
       await app.tap(wedding, "Add expense");
       await app.fill({ Name: "Flo" });
-      await app.tap("Flowers · Decor");
+      await app.tap(/^Flowers ·/);
       await app.fill({ Amount: "120.00" });
     },
   },
   dark: {
-    report: (app) =>
-      app.tap(/^Birthday party/).then(() => app.tab("Report").click()),
+    report: (app) => app.tap(wedding).then(() => app.tab("Report").click()),
   },
 };
 
