@@ -4,7 +4,7 @@ export type OnProgress = (fraction: number) => void;
 /** How many records a long job handles between two chances for the screen to draw. */
 export const BATCH_SIZE = 2_500;
 
-/** Returns a function to call with the size of each finished part of `total`. */
+/** Returns a function to call with the size of each finished part of `total`. A job of one batch is over too soon to report. */
 export function trackProgress(
   total: number,
   onProgress?: OnProgress,
@@ -12,7 +12,7 @@ export function trackProgress(
   let done = 0;
   return (count) => {
     done += count;
-    onProgress?.(done / total);
+    if (total > BATCH_SIZE) onProgress?.(done / total);
   };
 }
 

@@ -138,7 +138,7 @@ export async function validateBackup(
       "events",
       eventSchema.extend({ currencySymbol: optionalSymbol }),
     ),
-    expenses: await validateAll("expenses", expenseSchema),
+    expenses: await validateAll("expenses", z.compile(expenseSchema)),
     deletions: await validateAll("deletions", deletionSchema),
     categoryBudgets: await validateAll("categoryBudgets", categoryBudgetSchema),
   };
