@@ -37,9 +37,10 @@ export const merging =
 /** A phone's full backup, or one of its events. */
 export async function exportJson({ repository }, eventId?) {
   const records = await repository.records(eventId);
-  return backupToJson(
+  const bytes = await backupToJson(
     aBackup(
       eventId ? { ...withUsedCategories(records), scope: "event" } : records,
     ),
   );
+  return new TextDecoder().decode(bytes);
 }

@@ -101,7 +101,7 @@ export function useExports(): Exports {
         return backupFile(
           exportName("json", now, event?.name),
           "application/json",
-          new TextEncoder().encode(json),
+          json,
         );
       });
     },

@@ -1,4 +1,4 @@
-import { chunks } from "../collections";
+import { chunks, sumBy } from "../collections";
 import {
   BATCH_SIZE,
   letScreenDraw,
@@ -22,11 +22,21 @@ export function withUsedCategories(records: Records): Records {
   };
 }
 
-/** The text of a JSON backup, with one record to a line. */
+function joinBytes(parts: Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(sumBy(parts, ({ length }) => length));
+  let offset = 0;
+  for (const part of parts) {
+    whole.set(part, offset);
+    offset += part.length;
+  }
+  return whole;
+}
+
+/** A JSON backup in UTF-8, with one record to a line. */
 export async function backupToJson(
   backup: Omit<Backup, "schemaVersion">,
   onProgress?: OnProgress,
-): Promise<string> {
+): Promise<Uint8Array> {
   const { exportedAt, currencySymbol, scope } = backup;
   const header = {
     format: FORMAT_TAG,
@@ -38,27 +48,27 @@ export async function backupToJson(
   const members = Object.entries(header).map(
     ([key, value]) => `\n  "${key}": ${JSON.stringify(value)}`,
   );
-  // Joined once, since each join makes another copy of what may be 100 MB.
-  const parts = ["{", members.join(",")];
+  // Encoded a part at a time, so that what may be 100 MB is never one string.
+  const parts: Uint8Array[] = [];
+  const write = (text: string): number =>
+    parts.push(new TextEncoder().encode(text));
+  write(`{${members.join(",")}`);
 
   const advance = trackProgress(countRecords(backup), onProgress);
   for (const kind of RECORD_KINDS) {
     assertCount(kind, backup[kind].length);
-    parts.push(`,\n  "${kind}": [`);
-    for (const [index, batch] of chunks<unknown>(
-      backup[kind],
-      BATCH_SIZE,
-    ).entries()) {
+    write(`,\n  "${kind}": [`);
+    const batches = chunks<unknown>(backup[kind], BATCH_SIZE);
+    for (const [index, batch] of batches.entries()) {
       if (index > 0) {
-        parts.push(",");
+        write(",");
         await letScreenDraw();
       }
-      parts.push(
-        batch.map((record) => `\n    ${JSON.stringify(record)}`).join(","),
-      );
+      write(batch.map((record) => `\n    ${JSON.stringify(record)}`).join(","));
       advance(batch.length);
     }
-    parts.push("\n  ]");
+    write("\n  ]");
   }
-  return [...parts, "\n}\n"].join("");
+  write("\n}\n");
+  return joinBytes(parts);
 }
