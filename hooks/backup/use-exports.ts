@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import type { Backup } from "@/libs/backup/format";
 import { backupToJson, withUsedCategories } from "@/libs/backup/write";
@@ -14,6 +15,7 @@ import { reportToHtml } from "@/libs/share/report";
 import { expensesToCsv } from "@/libs/spreadsheet/write";
 import { sortExpenses } from "@/libs/view/sort";
 import { lockedAtom } from "@/state/lock";
+import { expenseListQuery } from "@/state/queries";
 import { endUndo } from "@/state/undo";
 import { useServices } from "../app/use-services";
 import {
@@ -43,8 +45,9 @@ function backupFile(
 }
 
 export function useExports(): Exports {
-  const { repository, databaseFile, files, clock, dayNames, locale } =
-    useServices();
+  const services = useServices();
+  const { repository, databaseFile, files, clock, dayNames, locale } = services;
+  const cache = useQueryClient();
   const defaultSymbol = useDefaultSymbol();
   const budgets = useCategoryBudgets();
   const labelOf = useLabelOf();
@@ -67,7 +70,9 @@ export function useExports(): Exports {
   }
 
   async function oldestFirst(event: BudgetEvent): Promise<Expense[]> {
-    const expenses = await repository.expensesOf(event.id);
+    const { expenses } = await cache.fetchQuery(
+      expenseListQuery(services, event.id),
+    );
     return sortExpenses(
       expenses,
       { sortField: "date", sortDir: "asc" },

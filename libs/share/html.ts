@@ -16,7 +16,10 @@ export function html(
   parts: TemplateStringsArray,
   ...values: Content[]
 ): Markup {
+  // Added and not joined, which would copy a long table once for each tag around it.
   return {
-    markup: parts.map((part, index) => part + render(values[index])).join(""),
+    markup: parts.reduce(
+      (markup, part, index) => markup + render(values[index - 1]) + part,
+    ),
   };
 }
