@@ -49,8 +49,10 @@ export function ScreenHeader({
   const { width, narrow } = useViewport();
   const buttons = 1 + Children.toArray(children).length;
   const room = width - SPACE.gutter * 2 - (SIZE.touch + SPACE.sm) * buttons;
-
   const isLong = widthInEms(title) * TYPE.chip.fontSize > room;
+  // With large text, a short subtitle must not outgrow a title that has shrunk to fit.
+  const subtitleRoom =
+    room * Math.min(1, widthInEms(subtitle) / widthInEms(title));
 
   return (
     <HStack style={styles.header}>
@@ -65,7 +67,7 @@ export function ScreenHeader({
           {title}
         </FittedText>
         {subtitle !== "" && (
-          <FittedText type="small" tone="muted" room={room} lines={1}>
+          <FittedText type="small" tone="muted" room={subtitleRoom} lines={1}>
             {subtitle}
           </FittedText>
         )}
@@ -93,7 +95,6 @@ export function ScreenBody({ children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
-
   body: {
     flexGrow: 1,
     gap: SPACE.lg,
