@@ -29,12 +29,14 @@ export function usePurchases(eventId: string): Purchases {
   const latest = useDeferredValue(
     useQuery(latestExpensesQuery(services)).data ?? NONE,
   );
+  const ownPurchases = useMemo(() => purchasesIn(eventId, own), [own, eventId]);
   return useMemo(
     () =>
       purchasesIn(
         eventId,
-        latest.filter((expense) => expense.eventId !== eventId).concat(own),
+        latest.filter((expense) => expense.eventId !== eventId),
+        ownPurchases,
       ),
-    [latest, own, eventId],
+    [latest, ownPurchases, eventId],
   );
 }

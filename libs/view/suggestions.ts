@@ -21,12 +21,13 @@ function keyFor(name: string): string {
 const byRecency = (a: Expense, b: Expense): number =>
   ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt);
 
-/** Each name once. One that this event has hides the same name in the others. */
+/** Each name once, added to any found `before`. One that this event has hides the same name in the others. */
 export function purchasesIn(
   eventId: string,
   expenses: readonly Expense[],
+  before: Purchases = new Map(),
 ): Purchases {
-  const purchases = new Map<string, Purchase>();
+  const purchases = new Map(before);
   for (const expense of expenses) {
     if (expense.kind === "refund") continue;
     const key = keyFor(expense.name);
