@@ -83,7 +83,8 @@ test("6. Category breakdown handles deletion", async ({ app }) => {
   await app.tab("Report").click();
   await expect(app.button(/%$/)).toHaveText([
     "Food & Drink$60.0060%",
-    /Uncategorised\$40.0040%$/,
+    // With no icon, its tile shows its initial.
+    "UUncategorised$40.0040%",
   ]);
 });
 
